@@ -28,7 +28,10 @@ const IMPORT_ZONES = [
     from: ['./server/dev', './server/tests', './server/benchmarks', './dev', './src'],
   },
   { target: ['./server/routes', './server/middleware'], from: './server/repositories' },
-  { target: ['./server/services', './server/jobs'], from: ['./server/routes', './server/middleware'] },
+  {
+    target: ['./server/services', './server/jobs'],
+    from: ['./server/routes', './server/middleware'],
+  },
   {
     target: './server/repositories',
     from: ['./server/routes', './server/middleware', './server/services', './server/jobs'],
