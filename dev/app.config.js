@@ -1,0 +1,9 @@
+const { expo } = require('../app.json');
+
+module.exports = {
+  name: `${expo.name} Dev`,
+  slug: `${expo.slug}-dev`,
+  orientation: expo.orientation,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+};

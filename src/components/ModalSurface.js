@@ -1,0 +1,74 @@
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout, radius, spacing, useStyles } from '../theme';
+
+/**
+ * The backdrop and scrolling panel of `Dialog` and `Sheet`. It is mounted only while open.
+ * @param {{placement: 'center' | 'bottom', onClose: () => void,
+ *   children: import('react').ReactNode}} props
+ */
+export function ModalSurface({ placement, onClose, children }) {
+  const styles = useStyles(createStyles);
+  const { top, bottom } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const isAtBottom = placement === 'bottom';
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={styles.spacer} />
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            isAtBottom ? styles.sheet : [styles.dialog, { marginBottom: spacing.xl + bottom }],
+            { marginTop: spacing.xl + top },
+          ]}
+        >
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              isAtBottom && { paddingBottom: spacing.xl + bottom },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+        {!isAtBottom && <View style={styles.spacer} />}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    backdrop: { flex: 1, backgroundColor: colors.modalBackdrop },
+    spacer: { flexGrow: 1, pointerEvents: 'none' },
+    panel: { flexShrink: 1, overflow: 'hidden', borderColor: colors.cardBorder, borderWidth: 1 },
+    dialog: {
+      marginHorizontal: layout.gutter,
+      borderRadius: radius.sheet,
+      backgroundColor: colors.card,
+    },
+    sheet: {
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.page,
+    },
+    content: { gap: spacing.lg, padding: layout.gutter },
+  });

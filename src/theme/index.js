@@ -1,0 +1,11 @@
+export {
+  darkColors,
+  getToneColors,
+  inkColors,
+  lightColors,
+  photoColors,
+  skinTypeColors,
+} from './colors';
+export { layout, radius, spacing } from './spacing';
+export { ThemeProvider, useStyles, useTheme } from './ThemeProvider';
+export { fontFamilies, typography } from './typography';

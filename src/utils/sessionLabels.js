@@ -1,0 +1,29 @@
+import { countTreatments } from '../../domain/forecast';
+
+/**
+ * @param {object} session
+ * @param {object[]} sessions The tattoo's sessions, by index.
+ * @returns {string} "First photo", "Session 3" or "Check-in". Sessions are numbered by the
+ *   treatments since the baseline, as in the forecast.
+ */
+export function getSessionTitle(session, sessions) {
+  if (session.isBaseline) return 'First photo';
+  const index = sessions.findIndex(({ id }) => id === session.id);
+  if (index === -1) return 'Unsent photo';
+  if (session.treatmentCount === 0) return 'Check-in';
+  return `Session ${countTreatments(sessions.slice(0, index + 1))}`;
+}
+
+/**
+ * @param {{status: string, isHealing: boolean, canRetryUpload: boolean}} session
+ * @returns {{label: string, tone: import('../theme/colors').Tone}}
+ */
+export function getSessionStatusLabel({ status, isHealing, canRetryUpload }) {
+  if (status === 'pending_upload') return { label: 'Waiting to upload', tone: 'warning' };
+  if (status === 'failed') {
+    return { label: canRetryUpload ? 'Couldn’t upload' : 'Couldn’t measure', tone: 'error' };
+  }
+  if (isHealing) return { label: 'Still healing', tone: 'accent' };
+  if (status === 'analyzing') return { label: 'Measuring', tone: 'info' };
+  return { label: 'Measured', tone: 'success' };
+}

@@ -1,0 +1,25 @@
+/**
+ * @param {number} count
+ * @param {string} singular
+ * @param {string} [plural]
+ * @returns {string} For example "1 session" or "3 sessions".
+ */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/**
+ * @param {number} fadePct
+ * @returns {string} For example "50.0%".
+ */
+export function formatFadePct(fadePct) {
+  return `${fadePct.toFixed(1)}%`;
+}
+
+/**
+ * @param {{min: number, max: number}} range
+ * @returns {string} For example "9–14".
+ */
+export function formatRange({ min, max }) {
+  return `${min}–${max}`;
+}
