@@ -1,0 +1,21 @@
+import pino from 'pino';
+
+export const LOG_LEVELS = [...Object.keys(pino.levels.values), 'silent'];
+
+/**
+ * Copies named properties only: the `detail` of a PostgreSQL error can quote an email or a note.
+ * @param {Error} error
+ * @returns {object}
+ */
+export function serializeError({ name, code, message, stack, cause }) {
+  return { name, code, message, stack, cause: cause ? serializeError(cause) : undefined };
+}
+
+/**
+ * @param {string} level
+ * @param {import('pino').DestinationStream} [destination] Default: standard output.
+ * @returns {import('pino').Logger}
+ */
+export function createLogger(level, destination) {
+  return pino({ level, serializers: { err: serializeError } }, destination);
+}
