@@ -27,10 +27,11 @@ const browserAdapters = {
   tokenStorage: browserTokenStorage,
 };
 
-/** The dev server runs on the computer that serves the bundle. */
+/** The dev server runs on the computer that serves the bundle. `?apiPort=` overrides its port. */
 function getDevApiUrl() {
-  const bundleHost = isBrowser ? window.location.host : Constants.expoConfig.hostUri;
-  return `http://${bundleHost.replace(/:\d+$/, '')}:${DEV_API_PORT}`;
+  if (!isBrowser) return `http://${Constants.expoConfig.hostUri.split(':')[0]}:${DEV_API_PORT}`;
+  const { hostname, searchParams } = new URL(window.location.href);
+  return `http://${hostname}:${searchParams.get('apiPort') ?? DEV_API_PORT}`;
 }
 
 /**
@@ -38,7 +39,7 @@ function getDevApiUrl() {
  * @returns {import('../src/adapters/createDeviceAdapters').Adapters}
  */
 export function createDevAdapters() {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL || getDevApiUrl();
+  const apiUrl = getDevApiUrl();
   return {
     ...createDeviceAdapters(apiUrl),
     ...(isBrowser && browserAdapters),
