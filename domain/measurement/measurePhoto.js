@@ -1,51 +1,86 @@
-const MIN_BASELINE_CONTRAST = 5;
+import { estimateExposureExponent } from './exposure.js';
+import { getFadePct, MIN_BASELINE_CONTRAST } from './fade.js';
+import { getExposureRatio } from './imaging/lightness.js';
+import {
+  composeTransforms,
+  createRectTransform,
+  createScaling,
+  decomposeTransform,
+  getRectCenter,
+  transformPoint,
+} from './imaging/transform.js';
+import { analyzeInk } from './inkAnalysis.js';
+import { compareInk } from './inkComparison.js';
+import { extractRegion, preparePhoto } from './region.js';
+import { registerPhoto } from './registration/registerPhoto.js';
 
-function getMeanLightness({ data, width, height, channelCount }, rect) {
-  const decode = (byte) => (byte <= 10 ? byte / 3294.6 : ((byte / 255 + 0.055) / 1.055) ** 2.4);
-  let sum = 0;
-  let count = 0;
-  for (let y = Math.round(rect.y * height); y < Math.round((rect.y + rect.h) * height); y++) {
-    for (let x = Math.round(rect.x * width); x < Math.round((rect.x + rect.w) * width); x++) {
-      const i = (y * width + x) * channelCount;
-      const luminance =
-        0.2126 * decode(data[i]) + 0.7152 * decode(data[i + 1]) + 0.0722 * decode(data[i + 2]);
-      sum += luminance > 0.008856 ? 116 * Math.cbrt(luminance) - 16 : 903.3 * luminance;
-      count++;
-    }
-  }
-  return sum / count;
+/**
+ * @typedef {object} Alignment
+ * @property {number} centerX Where the centre of the baseline's ink box lies in this photo, 0 to 1.
+ * @property {number} centerY
+ * @property {number} scale The length in this photo, in its widths, of one baseline photo width.
+ * @property {number} rotationDeg How far clockwise the tattoo is turned relative to the baseline.
+ * @property {number} aspectRatio This photo's width / height.
+ * @property {boolean} isRegistered False when the user's ink box was used in place of a match.
+ *
+ * @typedef {{status: 'done', inkL: number, skinL: number, contrast: number, fadePct: number,
+ *   alignment: Alignment} | {status: 'failed', failureMessage: string}} Measurement
+ */
+
+const FAINT_INK_MESSAGE = 'Ink too faint to measure';
+const HIDDEN_INK_MESSAGE =
+  'Too little of the tattoo shows in this photo. Check the ink box, or take the photo again.';
+
+function getAlignment(baselinePhoto, photo, baselineToPhoto, isRegistered) {
+  const { width, height } = photo.lightness;
+  const center = transformPoint(baselineToPhoto, getRectCenter(baselinePhoto.inkBox));
+  const { scale, rotationDeg } = decomposeTransform(baselineToPhoto);
+  return {
+    centerX: center.x / width,
+    centerY: center.y / height,
+    scale: (scale * baselinePhoto.lightness.width) / width,
+    rotationDeg,
+    aspectRatio: width / height,
+    isRegistered,
+  };
 }
 
-function measureBoxes({ image, inkRect, skinRect }) {
-  const inkL = getMeanLightness(image, inkRect);
-  const skinL = getMeanLightness(image, skinRect);
-  return { inkL, skinL, contrast: skinL - inkL };
+function createMeasurement({ skinL }, contrast, baselineContrast, alignment) {
+  const fadePct = getFadePct(contrast, baselineContrast);
+  return { status: 'done', inkL: skinL - contrast, skinL, contrast, fadePct, alignment };
+}
+
+function measureSession(baseline, photo) {
+  const { grid } = baseline;
+  const registration = registerPhoto(baseline, photo);
+  const isRegistered = registration !== null;
+  const gridToPhoto = registration ?? createRectTransform(grid.inkBox, photo.inkBox);
+  const comparison = compareInk(baseline, extractRegion(photo, grid, gridToPhoto), isRegistered);
+  if (!comparison) return { status: 'failed', failureMessage: HIDDEN_INK_MESSAGE };
+
+  const baselineToGrid = createRectTransform(baseline.photo.inkBox, grid.inkBox);
+  const baselineToPhoto = composeTransforms(gridToPhoto, baselineToGrid);
+  const exposureGain =
+    getExposureRatio(comparison.photoSkinL, comparison.baselineSkinL) **
+    estimateExposureExponent(baseline.photo, photo, baselineToPhoto);
+  const contrast = (baseline.contrast * comparison.darknessRatio) / exposureGain;
+  const alignment = getAlignment(baseline.photo, photo, baselineToPhoto, isRegistered);
+  return createMeasurement(photo, contrast, baseline.contrast, alignment);
 }
 
 /**
- * Measures a photo against its baseline.
- * @param {{photo: object, baseline: object | null}} input
- * @returns {object}
+ * Measures a photo against its baseline. `skinL` is the mean L* of the skin box, and `inkL` is the
+ * L* of the ink once the shading between the two is removed, so `contrast` = `skinL` − `inkL`.
+ * @param {{photo: import('./region.js').Photo, baseline: import('./region.js').Photo | null}} input
+ *   `baseline` is null when `photo` is the baseline.
+ * @returns {Measurement} `failureMessage` is written for the user.
  */
 export function measurePhoto({ photo, baseline }) {
-  const measured = measureBoxes(photo);
-  const reference = baseline ? measureBoxes(baseline) : measured;
-  if (reference.contrast < MIN_BASELINE_CONTRAST) {
-    return { status: 'failed', failureMessage: 'Ink too faint to measure' };
+  const analysis = analyzeInk(baseline ?? photo);
+  if (analysis.contrast < MIN_BASELINE_CONTRAST) {
+    return { status: 'failed', failureMessage: FAINT_INK_MESSAGE };
   }
-  const fade = Math.min(1, Math.max(0, 1 - measured.contrast / reference.contrast));
-  const { inkRect, image } = photo;
-  return {
-    status: 'done',
-    ...measured,
-    fadePct: Math.round(1000 * fade) / 10,
-    alignment: {
-      centerX: inkRect.x + inkRect.w / 2,
-      centerY: inkRect.y + inkRect.h / 2,
-      scale: inkRect.w / (baseline ?? photo).inkRect.w,
-      rotationDeg: 0,
-      aspectRatio: image.width / image.height,
-      isRegistered: !baseline,
-    },
-  };
+  if (baseline) return measureSession(analysis, preparePhoto(photo));
+  const alignment = getAlignment(analysis.photo, analysis.photo, createScaling(1), true);
+  return createMeasurement(analysis.photo, analysis.contrast, analysis.contrast, alignment);
 }

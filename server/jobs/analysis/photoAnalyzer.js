@@ -1,35 +1,55 @@
-import sharp from 'sharp';
+import { availableParallelism } from 'node:os';
 
-import { measurePhoto } from '../../../domain/measurement/measurePhoto.js';
+import { Piscina } from 'piscina';
 
-async function decodePhoto({ bytes, inkRect, skinRect }) {
-  const { data, info } = await sharp(bytes, { autoOrient: true })
-    .resize(400, 400, { fit: 'inside', withoutEnlargement: true })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const image = { data, width: info.width, height: info.height, channelCount: info.channels };
-  return { image, inkRect, skinRect };
+import { decodePhoto } from './decodePhoto.js';
+
+/**
+ * @typedef {import('../../../domain/measurement/imaging/transform.js').Rect} Rect
+ * @typedef {{bytes: Uint8Array, inkRect: Rect, skinRect: Rect}} EncodedPhoto
+ * @typedef {object} PhotoAnalyzer
+ * @property {(input: {photo: EncodedPhoto, baseline: EncodedPhoto | null}) =>
+ *   Promise<import('../../../domain/measurement/measurePhoto.js').Measurement>} analyzePhoto
+ *   `baseline` is null when `photo` is the baseline. An undecodable photo resolves to `failed`.
+ * @property {() => Promise<void>} close Finishes the running analyses and stops the threads.
+ */
+
+const DEFAULT_THREAD_COUNT = Math.min(2, availableParallelism());
+const HEIC_BRAND_PATTERN = /^ftyp(hei[cxms]|hev[cxms]|m[is]f1)$/;
+
+function createDecodeFailure(subject, bytes) {
+  const isHeic = HEIC_BRAND_PATTERN.test(String.fromCharCode(...bytes.subarray(4, 12)));
+  const failureMessage = isHeic
+    ? `${subject} is in HEIC format, which can’t be measured. Replace it with a JPEG.`
+    : `${subject} is damaged or too large to open. Replace it with another photo.`;
+  return { status: 'failed', failureMessage };
 }
 
 /**
- * Creates the photo analyzer.
- * @returns {{analyzePhoto: Function, close: Function}}
+ * Creates an analyzer that keeps the event loop free: sharp decodes on libuv's thread pool and the
+ * measurement runs on worker threads.
+ * @param {{threadCount?: number}} [options]
+ * @returns {PhotoAnalyzer}
  */
-export function createPhotoAnalyzer() {
-  return {
-    async analyzePhoto({ photo, baseline }) {
-      let input;
-      try {
-        input = {
-          photo: await decodePhoto(photo),
-          baseline: baseline && (await decodePhoto(baseline)),
-        };
-      } catch {
-        return { status: 'failed', failureMessage: "This photo can't be read. Take it again." };
-      }
-      return measurePhoto(input);
-    },
-    async close() {},
-  };
+export function createPhotoAnalyzer({ threadCount = DEFAULT_THREAD_COUNT } = {}) {
+  // A fixed pool keeps its compiled code between jobs.
+  const pool = new Piscina({
+    filename: new URL('./measurementWorker.js', import.meta.url).href,
+    minThreads: threadCount,
+    maxThreads: threadCount,
+  });
+
+  async function analyzePhoto({ photo, baseline }) {
+    const [decodedPhoto, decodedBaseline] = await Promise.allSettled([
+      decodePhoto(photo),
+      baseline ? decodePhoto(baseline) : null,
+    ]);
+    if (decodedPhoto.status === 'rejected') return createDecodeFailure('This photo', photo.bytes);
+    if (decodedBaseline.status === 'rejected') {
+      return createDecodeFailure('The baseline photo', baseline.bytes);
+    }
+    return pool.run({ photo: decodedPhoto.value, baseline: decodedBaseline.value });
+  }
+
+  return { analyzePhoto, close: () => pool.close() };
 }

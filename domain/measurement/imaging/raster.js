@@ -1,0 +1,136 @@
+import { clampValue } from './statistics.js';
+
+/**
+ * A single-channel image in row-major order.
+ * @typedef {{values: Float32Array, width: number, height: number}} Raster
+ * @typedef {{width: number, height: number}} Size
+ * @typedef {import('./transform.js').Transform} Transform
+ * @typedef {import('./transform.js').Rect} Rect
+ */
+
+/**
+ * @param {Size} size
+ * @returns {Raster} A raster of zeros.
+ */
+export function createRaster({ width, height }) {
+  return { values: new Float32Array(width * height), width, height };
+}
+
+/**
+ * Interpolates bilinearly. Coordinates outside the raster read its nearest edge.
+ * @param {Raster} raster
+ * @param {number} x
+ * @param {number} y
+ * @returns {number}
+ */
+export function sampleRaster({ values, width, height }, x, y) {
+  const column = clampValue(x - 0.5, 0, width - 1);
+  const row = clampValue(y - 0.5, 0, height - 1);
+  const left = column | 0;
+  const top = row | 0;
+  const index = top * width + left;
+  const right = column > left ? 1 : 0;
+  const below = row > top ? index + width : index;
+  const upper = values[index] + (column - left) * (values[index + right] - values[index]);
+  const lower = values[below] + (column - left) * (values[below + right] - values[below]);
+  return upper + (row - top) * (lower - upper);
+}
+
+/**
+ * Averages square blocks of pixels. Incomplete blocks at the right and bottom are dropped.
+ * @param {Raster} raster
+ * @param {number} factor The integer side of a block.
+ * @returns {Raster}
+ */
+export function shrinkRaster({ values, width, height }, factor) {
+  const output = createRaster({
+    width: Math.floor(width / factor),
+    height: Math.floor(height / factor),
+  });
+  for (let y = 0; y < output.height * factor; y++) {
+    const outputOffset = Math.floor(y / factor) * output.width;
+    for (let x = 0, index = y * width; x < output.width; x++) {
+      let sum = 0;
+      for (let step = 0; step < factor; step++) sum += values[index++];
+      output.values[outputOffset + x] += sum / (factor * factor);
+    }
+  }
+  return output;
+}
+
+/**
+ * Resamples a raster, averaging several samples per output pixel when it shrinks.
+ * @param {Raster} source
+ * @param {Transform} outputToSource
+ * @param {Size} size
+ * @returns {Raster}
+ */
+export function warpRaster(source, { xx, xy, yx, yy, tx, ty }, { width, height }) {
+  const factor = Math.max(1, Math.round(Math.sqrt(Math.abs(xx * yy - xy * yx))));
+  const output = createRaster({ width: width * factor, height: height * factor });
+  for (let row = 0, index = 0; row < output.height; row++) {
+    const y = (row + 0.5) / factor;
+    for (let column = 0; column < output.width; column++) {
+      const x = (column + 0.5) / factor;
+      output.values[index++] = sampleRaster(source, xx * x + xy * y + tx, yx * x + yy * y + ty);
+    }
+  }
+  return factor > 1 ? shrinkRaster(output, factor) : output;
+}
+
+/** Applies a moving average to each row and transposes, so that two calls blur both axes. */
+function blurRowsAndTranspose({ values, width, height }, radius) {
+  const output = createRaster({ width: height, height: width });
+  const sampleWeight = 1 / (2 * radius + 1);
+  for (let y = 0; y < height; y++) {
+    const first = y * width;
+    const last = first + width - 1;
+    let sum = 0;
+    for (let x = -radius; x <= radius; x++) sum += values[clampValue(first + x, first, last)];
+    for (let x = 0; x < width; x++) {
+      output.values[x * height + y] = sum * sampleWeight;
+      sum += values[Math.min(first + x + radius + 1, last)];
+      sum -= values[Math.max(first + x - radius, first)];
+    }
+  }
+  return output;
+}
+
+/**
+ * @param {Raster} raster
+ * @param {number} radius In whole pixels.
+ * @returns {Raster} The box blur of `raster`.
+ */
+export function blurRaster(raster, radius) {
+  return blurRowsAndTranspose(blurRowsAndTranspose(raster, radius), radius);
+}
+
+/**
+ * @param {Raster} minuend
+ * @param {Raster} subtrahend
+ * @returns {Raster}
+ */
+export function subtractRasters(minuend, subtrahend) {
+  const output = createRaster(minuend);
+  for (let index = 0; index < output.values.length; index++) {
+    output.values[index] = minuend.values[index] - subtrahend.values[index];
+  }
+  return output;
+}
+
+/**
+ * @param {Size} size
+ * @param {Rect} rect In pixels.
+ * @returns {number[]} The indexes of the pixels whose centres lie in `rect`; at least one.
+ */
+export function getRectIndexes({ width, height }, { x, y, w, h }) {
+  const left = clampValue(Math.round(x), 0, width - 1);
+  const top = clampValue(Math.round(y), 0, height - 1);
+  const right = clampValue(Math.round(x + w), left + 1, width);
+  const bottom = clampValue(Math.round(y + h), top + 1, height);
+  const indexes = [];
+  for (let row = top; row < bottom; row++) {
+    for (let column = left; column < right; column++) indexes.push(row * width + column);
+  }
+  return indexes;
+}

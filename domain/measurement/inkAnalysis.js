@@ -1,0 +1,33 @@
+import { countPixels, sumMasked } from './imaging/mask.js';
+import { createRectTransform } from './imaging/transform.js';
+import { createGrid, extractRegion, preparePhoto } from './region.js';
+import { segmentRegion } from './segmentation.js';
+
+/**
+ * @typedef {object} InkAnalysis
+ * @property {import('./region.js').PreparedPhoto} photo
+ * @property {import('./region.js').Grid} grid
+ * @property {import('./region.js').Region} region
+ * @property {import('./segmentation.js').Segmentation} segmentation
+ * @property {number} contrast The mean darkness of the ink, in L*.
+ */
+
+/** Ink is averaged over at least this fraction of its box, so that a freckle is not a tattoo. */
+const MIN_INK_COVERAGE = 0.05;
+
+/**
+ * Finds and measures the ink of one photo, from that photo and its boxes alone. The mean runs over
+ * the inked pixels, so the skin between thin lines does not dilute it.
+ * @param {import('./region.js').Photo} input
+ * @returns {InkAnalysis}
+ */
+export function analyzeInk(input) {
+  const photo = preparePhoto(input);
+  const grid = createGrid(photo.inkBox);
+  const region = extractRegion(photo, grid, createRectTransform(grid.inkBox, photo.inkBox));
+  const segmentation = segmentRegion(region, grid);
+  const minArea = MIN_INK_COVERAGE * grid.inkBox.w * grid.inkBox.h;
+  const inkArea = Math.max(countPixels(segmentation.inkMask), minArea);
+  const contrast = sumMasked(segmentation.darkness, segmentation.inkMask) / inkArea;
+  return { photo, grid, region, segmentation, contrast };
+}
