@@ -8,10 +8,10 @@ import { Dialog } from './Dialog';
  * While `isActive`, asks before a back button or a back gesture leaves the screen. A screen that
  * has saved sets `isSavedRef.current` to true and then navigates.
  * @param {{isActive: boolean, isSavedRef: import('react').RefObject<boolean>, title?: string,
- *   message?: string}} props
+ *   message?: string, discardLabel?: string, cancelLabel?: string}} props
  */
 export function DiscardGuard(props) {
-  const { isActive, isSavedRef } = props;
+  const { isActive, isSavedRef, discardLabel = 'Discard', cancelLabel = 'Keep editing' } = props;
   const { title = 'Discard your changes?', message = 'They haven’t been saved yet.' } = props;
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -33,8 +33,8 @@ export function DiscardGuard(props) {
       tone="warning"
       title={title}
       message={message}
-      actions={[{ label: 'Discard', variant: 'danger', onPress: discardChanges }]}
-      cancelLabel="Keep editing"
+      actions={[{ label: discardLabel, variant: 'danger', onPress: discardChanges }]}
+      cancelLabel={cancelLabel}
       onClose={() => setBlockedAction(null)}
     />
   );

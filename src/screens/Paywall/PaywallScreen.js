@@ -1,0 +1,93 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/ScreenHeader';
+import { useAccount } from '../../hooks/useAccount';
+import { useHaptics } from '../../hooks/useHaptics';
+import { showToast } from '../../stores/toastStore';
+import { spacing } from '../../theme';
+import { formatDate } from '../../utils/dates';
+import { BenefitList } from './BenefitList';
+import { ForecastPreview } from './ForecastPreview';
+import { useCheckout } from './useCheckout';
+
+const HEADLINES = {
+  forecast: 'See when you’ll be done',
+  tattoos: 'Track every tattoo',
+  export: 'Show how far you’ve come',
+  report: 'Take your record to the clinic',
+};
+
+/** @param {import('@react-navigation/native-stack').NativeStackScreenProps} props */
+export function PaywallScreen({ navigation, route }) {
+  const feature = route.params?.feature ?? 'forecast';
+  const { isPro, user } = useAccount();
+  const { playSuccess } = useHaptics();
+  const [wasProOnOpen] = useState(isPro);
+
+  // Follows the account, not the button, so that a pending purchase also closes the screen.
+  useEffect(() => {
+    if (!isPro || wasProOnOpen) return;
+    playSuccess();
+    showToast('Welcome to Fadeline Pro');
+    navigation.goBack();
+  }, [isPro, wasProOnOpen, navigation, playSuccess]);
+
+  const footer =
+    isPro && wasProOnOpen ? (
+      <>
+        <Banner tone="success" message={`You have Pro until ${formatDate(user.proExpiresAt)}.`} />
+        <Button label="Done" onPress={navigation.goBack} />
+      </>
+    ) : (
+      <CheckoutFooter />
+    );
+  return (
+    <Screen
+      header={<StackHeader title="Fadeline Pro" backIcon={X} backLabel="Close" />}
+      footer={footer}
+      contentStyle={styles.content}
+    >
+      <AppText role="heading" variant="h1" isCentered>
+        {HEADLINES[feature]}
+      </AppText>
+      <ForecastPreview />
+      <BenefitList feature={feature} />
+      <AppText variant="small" color="textSecondary" isCentered>
+        Renews automatically until you cancel it in your app store. Your photos and records stay
+        yours either way.
+      </AppText>
+    </Screen>
+  );
+}
+
+function CheckoutFooter() {
+  const { priceText, notice, isDisabled, runningAction, runAction } = useCheckout();
+  const getButtonProps = (actionName) => ({
+    isDisabled,
+    isLoading: runningAction === actionName,
+    onPress: () => runAction(actionName),
+  });
+  return (
+    <>
+      {notice && <Banner {...notice} />}
+      <View style={styles.buttons}>
+        <Button
+          label={priceText ? `Subscribe for ${priceText}` : 'Subscribe'}
+          {...getButtonProps('purchaseSubscription')}
+        />
+        <Button variant="text" label="Restore purchases" {...getButtonProps('restorePurchases')} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl },
+  buttons: { gap: spacing.xs },
+});

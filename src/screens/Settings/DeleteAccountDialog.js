@@ -1,0 +1,40 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { Dialog } from '../../components/Dialog';
+import { OptionCard } from '../../components/OptionCard';
+
+/** @param {{isPro: boolean, onConfirm: () => void, onClose: () => void}} props */
+export function DeleteAccountDialog({ isPro, onConfirm, onClose }) {
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
+  const deleteAction = {
+    label: 'Delete everything',
+    variant: 'danger',
+    isDisabled: !isAcknowledged,
+    onPress: onConfirm,
+  };
+  return (
+    <Dialog
+      icon={Trash}
+      tone="error"
+      title="Delete all your data?"
+      message="Your account, tattoos, photos and records are deleted right away. To keep a copy, download your data first."
+      actions={[deleteAction]}
+      onClose={onClose}
+    >
+      {isPro && (
+        <Banner
+          tone="warning"
+          message="This doesn’t cancel your subscription. Cancel it in your app store to stop being charged."
+        />
+      )}
+      <OptionCard
+        role="checkbox"
+        title="I know this can’t be undone"
+        isSelected={isAcknowledged}
+        onPress={() => setIsAcknowledged(!isAcknowledged)}
+      />
+    </Dialog>
+  );
+}
