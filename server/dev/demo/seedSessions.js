@@ -1,7 +1,8 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createLedgerEntry, EMPTY_HEAD, getSessionState } from '../../../domain/ledger.js';
+import { computeSha256 } from '../../services/sha256.js';
 import { sendRequest } from './apiClient.js';
 import { getRelativeDate } from './relativeDate.js';
 import { renderPhotoSeries } from './renderPhotoSeries.js';
@@ -20,8 +21,6 @@ const ANALYSIS_TIMEOUT_MS = 180_000;
  * @property {boolean} [isHealing]
  * @property {{amountMinor: number, currency: string}} [cost]
  */
-
-const computeSha256 = (data) => createHash('sha256').update(data).digest('hex');
 
 async function appendEntry(client, fields) {
   // The entry is dated on the day of the visit, at the start of it in the local time zone.
