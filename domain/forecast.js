@@ -12,7 +12,7 @@ import { addDays, countDaysBetween } from './calendarDate.js';
 /** Cleared skin can be lighter than its surroundings, and ln r needs r > 0. */
 const MIN_CONTRAST_RATIO = 0.01;
 const DEFAULT_GAP_DAYS = 56;
-const FULL_CONFIDENCE_SESSION_COUNT = 5;
+export const FULL_CONFIDENCE_SESSION_COUNT = 5;
 const MAX_COMPLETION_DAYS = 20 * 365.25;
 /** Keeps a total such as 5.000000000000001 from rounding up to an extra session. */
 const ROUNDING_TOLERANCE = 1e-9;

@@ -23,6 +23,7 @@ export const skinTypeColors = {
 };
 
 export const inkColors = {
+  paper: '#f1e7d8',
   black: '#1c1d24',
   red: '#c23b3b',
   blue: '#2f6fc0',

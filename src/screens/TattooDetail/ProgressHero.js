@@ -1,0 +1,91 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import { countTreatments } from '../../../domain/forecast';
+import { findLatestMeasuredSession } from '../../../domain/progress';
+import { AppText } from '../../components/AppText';
+import { FadeRing } from '../../components/FadeRing';
+import { InkPhoto } from '../../components/InkPhoto';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
+import { photoColors, radius, spacing } from '../../theme';
+import { formatDate } from '../../utils/dates';
+import { getGoalLabel } from '../../utils/tattooLabels';
+import { formatCount } from '../../utils/text';
+
+const PHOTO_ASPECT_RATIO = 0.9;
+const RING_SIZE = 104;
+const SCRIM_COLORS = [photoColors.scrimClear, photoColors.scrim, photoColors.scrimStrong];
+const UNFINISHED_PHOTO_TAGS = {
+  pending_upload: 'New photo saved on this phone',
+  analyzing: 'Checking your new photo…',
+};
+
+function getHeadline({ sessions, priorTreatmentCount }, session) {
+  if (session.isBaseline) return 'Your starting point';
+  const treatmentCount = countTreatments(sessions.slice(0, sessions.indexOf(session) + 1));
+  if (priorTreatmentCount > 0 || treatmentCount === 0) return 'Since your first photo';
+  return `After ${formatCount(treatmentCount, 'session')}`;
+}
+
+/**
+ * The latest measured photo, or the baseline until one is measured, with its fade ring.
+ * @param {{tattoo: import('../../stores/tattooView').TattooView}} props With a baseline.
+ */
+export function ProgressHero({ tattoo }) {
+  const { sessions, goalFadePct } = tattoo;
+  const measuredSession = findLatestMeasuredSession(sessions);
+  const session = measuredSession ?? sessions[0];
+  const isFullPhotoReady = usePhotoUri(session.photoKey, 'full').status === 'ready';
+  const isLargeText = useIsLargeText();
+  const unfinishedSession = sessions.find(({ status }) => status in UNFINISHED_PHOTO_TAGS);
+  return (
+    <View style={styles.hero}>
+      <InkPhoto
+        session={session}
+        aspectRatio={PHOTO_ASPECT_RATIO}
+        size={isFullPhotoReady ? 'full' : 'thumbnail'}
+        tag={UNFINISHED_PHOTO_TAGS[unfinishedSession?.status]}
+      />
+      <LinearGradient
+        colors={SCRIM_COLORS}
+        style={[styles.caption, isLargeText ? styles.stackedCaption : styles.overlaidCaption]}
+      >
+        <View style={[styles.texts, !isLargeText && styles.textsBesideRing]}>
+          <AppText variant="label" style={styles.secondaryText}>
+            {`${getGoalLabel(goalFadePct)} · ${goalFadePct}%`}
+          </AppText>
+          <AppText variant="h2" style={styles.text}>
+            {getHeadline(tattoo, session)}
+          </AppText>
+          <AppText variant="small" style={styles.secondaryText}>
+            {formatDate(session.visitDate)}
+          </AppText>
+        </View>
+        <View style={styles.ring}>
+          <FadeRing fadePct={measuredSession?.fadePct ?? null} size={RING_SIZE} isOnPhoto />
+        </View>
+      </LinearGradient>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { overflow: 'hidden', borderRadius: radius.sheet, backgroundColor: photoColors.backdrop },
+  caption: { gap: spacing.md, padding: spacing.lg },
+  overlaidCaption: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingTop: spacing.xxl,
+  },
+  stackedCaption: { flexDirection: 'column-reverse', alignItems: 'flex-start' },
+  texts: { gap: 2 },
+  textsBesideRing: { flex: 1 },
+  text: { color: photoColors.text },
+  secondaryText: { color: photoColors.textSecondary },
+  ring: { padding: spacing.xs, borderRadius: radius.pill, backgroundColor: photoColors.scrim },
+});

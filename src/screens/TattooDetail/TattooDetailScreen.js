@@ -1,0 +1,117 @@
+import { FlashList } from '@shopify/flash-list';
+import Camera from 'lucide-react-native/icons/camera';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { RemovedItemScreen } from '../../components/RemovedItemScreen';
+import { Row, RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/ScreenHeader';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
+import { useTattoo } from '../../hooks/useTattoo';
+import { showToast } from '../../stores/toastStore';
+import { layout, spacing } from '../../theme';
+import { DeleteTattooDialog } from './DeleteTattooDialog';
+import { GoalCelebration } from './GoalCelebration';
+import { SessionTimelineItem } from './SessionTimelineItem';
+import { TattooOverview } from './TattooOverview';
+
+/** FlashList otherwise scrolls by one row whenever a new session is inserted at the top. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+/** @param {import('@react-navigation/native-stack').NativeStackScreenProps<object>} props */
+export function TattooDetailScreen({ navigation, route }) {
+  const { tattooId } = route.params;
+  const tattoo = useTattoo(tattooId);
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+
+  // Leaving after the render without the tattoo lets the dialog's Modal unmount first.
+  const isDeleted = isDeleteDialogOpen && !tattoo;
+  useEffect(() => {
+    if (!isDeleted) return;
+    showToast('Tattoo deleted');
+    navigation.goBack();
+  }, [isDeleted, navigation]);
+
+  if (isDeleted) return null;
+  if (!tattoo) return <RemovedItemScreen itemName="tattoo" />;
+
+  const { sessions, canAddSession } = tattoo;
+  const timeline = [...sessions, ...tattoo.rejectedSessions].reverse();
+  const openSession = ({ id }) => navigation.navigate('Session', { tattooId, sessionId: id });
+
+  function addSession() {
+    if (canAddSession) navigation.navigate('Capture', { tattooId });
+    else navigation.navigate('Paywall', { feature: 'tattoos' });
+  }
+
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      label="Edit tattoo"
+      onPress={() => navigation.navigate('TattooForm', { tattooId })}
+    />
+  );
+  return (
+    <Screen
+      header={<StackHeader title={tattoo.name} action={editButton} />}
+      footer={
+        <Button
+          label={sessions.length > 0 ? 'New session' : 'Take first photo'}
+          icon={canAddSession ? Camera : Lock}
+          onPress={addSession}
+        />
+      }
+      isScrollable={false}
+    >
+      <FlashList
+        data={timeline}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <SessionTimelineItem
+            session={item}
+            sessions={sessions}
+            isFirst={index === 0}
+            isLast={index === timeline.length - 1}
+            onPress={() => openSession(item)}
+          />
+        )}
+        ListHeaderComponent={<TattooOverview tattoo={tattoo} onSelectSession={openSession} />}
+        ListFooterComponent={<TimelineFooter onDelete={() => setIsDeleteDialogOpen(true)} />}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        refreshControl={<SyncRefreshControl />}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+      {isDeleteDialogOpen ? (
+        <DeleteTattooDialog tattoo={tattoo} onClose={() => setIsDeleteDialogOpen(false)} />
+      ) : (
+        <GoalCelebration tattoo={tattoo} />
+      )}
+    </Screen>
+  );
+}
+
+function TimelineFooter({ onDelete }) {
+  return (
+    <View style={styles.footer}>
+      <RowGroup>
+        <Row icon={Trash} tone="error" title="Delete tattoo" onPress={onDelete} />
+      </RowGroup>
+      <AppText variant="small" color="textSecondary" isCentered>
+        These figures are estimates, not medical advice. Follow your provider’s guidance.
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: layout.gutter },
+  footer: { gap: spacing.xl, paddingVertical: spacing.xxl },
+});

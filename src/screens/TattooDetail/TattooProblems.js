@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { SessionProblemBanner } from '../../components/SessionProblemBanner';
+import { useActions } from '../../hooks/useActions';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
+import { spacing } from '../../theme';
+import { formatDate } from '../../utils/dates';
+import { getSessionTitle } from '../../utils/sessionLabels';
+
+/**
+ * What blocks this tattoo and how to resolve it. Renders nothing when all is well.
+ * @param {{tattoo: import('../../stores/tattooView').TattooView}} props
+ */
+export function TattooProblems({ tattoo }) {
+  const { sessions, rejectedSessions } = tattoo;
+  if (tattoo.failureMessage) return <RefusedTattooBanner tattoo={tattoo} />;
+
+  // A failed baseline blocks every measurement; otherwise the newest failure is shown.
+  const candidates = [sessions[0], ...[...sessions, ...rejectedSessions].reverse()];
+  const failedSession = candidates.find((session) => session?.status === 'failed');
+  return (
+    <>
+      {failedSession && (
+        <View style={styles.problem}>
+          <AppText variant="label" color="textSecondary">
+            {`${getSessionTitle(failedSession, sessions)} · ${formatDate(failedSession.visitDate)}`}
+          </AppText>
+          <SessionProblemBanner key={failedSession.id} tattoo={tattoo} session={failedSession} />
+        </View>
+      )}
+      {!tattoo.canAddSession && (
+        <Banner
+          tone="accent"
+          icon={Lock}
+          title="Read only for now"
+          message="The free plan tracks one tattoo. Everything here stays yours, and Pro lets you add sessions again."
+        />
+      )}
+    </>
+  );
+}
+
+function RefusedTattooBanner({ tattoo }) {
+  const navigation = useNavigation();
+  const { retryTattoo } = useActions();
+  const retry = useAsyncTask(() => retryTattoo(tattoo.id));
+  return (
+    <Banner
+      tone="error"
+      title="This tattoo is only on this phone"
+      message={retry.errorMessage ?? tattoo.failureMessage}
+    >
+      <Button
+        variant="secondary"
+        isCompact
+        label="Try again"
+        isLoading={retry.isRunning}
+        onPress={retry.runTask}
+      />
+      {!tattoo.canAddSession && (
+        <Button
+          variant="secondary"
+          isCompact
+          label="See Pro"
+          onPress={() => navigation.navigate('Paywall', { feature: 'tattoos' })}
+        />
+      )}
+    </Banner>
+  );
+}
+
+const styles = StyleSheet.create({ problem: { gap: spacing.sm } });
