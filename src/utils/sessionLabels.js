@@ -1,4 +1,5 @@
-import { countTreatments } from '../../domain/forecast';
+import { countTreatments, isMeasuredSession } from '../../domain/forecast';
+import { formatFadePct } from './text';
 
 /**
  * @param {object} session
@@ -26,4 +27,16 @@ export function getSessionStatusLabel({ status, isHealing, canRetryUpload }) {
   if (isHealing) return { label: 'Still healing', tone: 'accent' };
   if (status === 'analyzing') return { label: 'Measuring', tone: 'info' };
   return { label: 'Measured', tone: 'success' };
+}
+
+/**
+ * @param {Parameters<typeof getSessionStatusLabel>[0] & {isBaseline: boolean,
+ *   fadePct: number | null}} session
+ * @returns {ReturnType<typeof getSessionStatusLabel>} The fade once measured, or else the status.
+ */
+export function getSessionResultLabel(session) {
+  const statusLabel = getSessionStatusLabel(session);
+  if (!isMeasuredSession(session)) return statusLabel;
+  const label = session.isBaseline ? 'Starting point' : `${formatFadePct(session.fadePct)} faded`;
+  return { ...statusLabel, label };
 }
