@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { createDeviceAdapters } from '../src/adapters/createDeviceAdapters';
+import { photoProcessing } from '../src/adapters/photoProcessing';
 import { BrowserDatePicker } from './adapters/BrowserDatePicker';
 import { browserPhotoFiles } from './adapters/browserPhotoFiles';
 import { browserPrinting } from './adapters/browserPrinting';
@@ -21,6 +22,8 @@ const browserAdapters = {
     parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_BROWSER_FONT_SIZE,
   openSystemSettings: () => console.info('Camera access is in the browser’s site settings.'),
   photoFiles: browserPhotoFiles,
+  // A browser's working copies are blobs, not files.
+  photoProcessing: { ...photoProcessing, clearFiles: async () => {} },
   printing: browserPrinting,
   reminders: browserReminders,
   sharing: browserSharing,

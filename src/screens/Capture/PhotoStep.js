@@ -1,0 +1,129 @@
+import { CameraView } from 'expo-camera';
+import { Image } from 'expo-image';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { PressableScale } from '../../components/PressableScale';
+import { Screen, useBottomInset } from '../../components/Screen';
+import { darkColors, layout, radius, spacing } from '../../theme';
+import { CameraControls } from './CameraControls';
+import { CameraUnavailable } from './CameraUnavailable';
+import { DEFAULT_OVERLAY_PCT, OverlaySlider } from './OverlaySlider';
+import { useCapturePermissions } from './useCapturePermissions';
+import { usePhotoSource } from './usePhotoSource';
+import { useSelfTimer } from './useSelfTimer';
+import { Viewfinder } from './Viewfinder';
+
+/**
+ * @param {{header: import('react').ReactNode, hint: string, overlayUri: string | null,
+ *   lastPhotoUri?: string, onKeepPhoto: () => void,
+ *   onPhoto: (photo: import('./usePhotoSource').CapturedPhoto) => void}} props The last photo stays
+ *   available until a new one replaces it.
+ */
+export function PhotoStep({ header, hint, overlayUri, lastPhotoUri, onKeepPhoto, onPhoto }) {
+  const bottomInset = useBottomInset();
+  const { cameraStatus, isGalleryDenied } = useCapturePermissions();
+  const cameraRef = useRef(null);
+  const [{ facing, state }, setCamera] = useState({ facing: 'back', state: 'starting' });
+  const overlayOpacity = useSharedValue(DEFAULT_OVERLAY_PCT / 100);
+  const { takePhoto, pickPhoto, isBusy, problem } = usePhotoSource(onPhoto);
+  const timer = useSelfTimer(() => takePhoto(cameraRef.current, facing));
+
+  const startCamera = (nextFacing) => setCamera({ facing: nextFacing, state: 'starting' });
+  // iOS reports ready even after it has reported a mount error.
+  const markReady = () =>
+    setCamera((camera) => (camera.state === 'starting' ? { ...camera, state: 'ready' } : camera));
+  function markFailed() {
+    timer.cancelTimer();
+    setCamera({ facing, state: 'failed' });
+  }
+
+  const onPickPhoto = isGalleryDenied ? undefined : pickPhoto;
+  const problemBanner = problem && (
+    <Banner tone="error" message={problem.message}>
+      {problem.retry && (
+        <Button variant="secondary" isCompact label="Prepare it again" onPress={problem.retry} />
+      )}
+    </Banner>
+  );
+
+  if (cameraStatus === 'denied' || state === 'failed') {
+    return (
+      <CameraUnavailable
+        {...{ header, isBusy, onPickPhoto }}
+        isDenied={cameraStatus === 'denied'}
+        onRestart={() => startCamera('back')}
+        onKeepPhoto={lastPhotoUri && onKeepPhoto}
+      >
+        {problemBanner}
+      </CameraUnavailable>
+    );
+  }
+
+  return (
+    <Screen
+      header={header}
+      isScrollable={false}
+      contentStyle={[styles.content, { paddingBottom: spacing.md + bottomInset }]}
+    >
+      <Viewfinder
+        {...{ overlayUri, overlayOpacity }}
+        isMirrored={facing === 'front'}
+        remainingSeconds={timer.remainingSeconds}
+      >
+        {cameraStatus === 'granted' && (
+          <CameraView
+            // iOS reports ready once for each view, so each camera gets its own.
+            key={facing}
+            ref={cameraRef}
+            facing={facing}
+            ratio="4:3"
+            onCameraReady={markReady}
+            onMountError={markFailed}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </Viewfinder>
+      <View style={styles.message}>
+        {problemBanner ?? (
+          <AppText variant="small" color="textSecondary" isCentered>
+            {hint}
+          </AppText>
+        )}
+      </View>
+      {overlayUri && <OverlaySlider opacity={overlayOpacity} />}
+      <CameraControls
+        {...{ timer, facing, isBusy, onPickPhoto }}
+        isReady={state === 'ready'}
+        onSwitchCamera={() => startCamera(facing === 'back' ? 'front' : 'back')}
+        leading={
+          lastPhotoUri && (
+            <PressableScale
+              aria-label="Keep the last photo"
+              disabled={isBusy}
+              onPress={onKeepPhoto}
+            >
+              <Image source={lastPhotoUri} cachePolicy="memory" style={styles.lastPhoto} />
+            </PressableScale>
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingTop: spacing.sm },
+  message: { paddingHorizontal: layout.gutter },
+  lastPhoto: {
+    width: layout.minTouchTarget,
+    height: layout.minTouchTarget,
+    borderWidth: 2,
+    borderColor: darkColors.accent,
+    borderRadius: radius.control,
+  },
+});

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { RemovedItemScreen } from '../../components/RemovedItemScreen';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/ScreenHeader';
+import { SessionDetailsFields } from '../../components/SessionDetailsFields/SessionDetailsFields';
+import { useActions } from '../../hooks/useActions';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
+import { useHaptics } from '../../hooks/useHaptics';
+import { useSessionDetailsForm } from '../../hooks/useSessionDetailsForm';
+import { useTattoo } from '../../hooks/useTattoo';
+import { showToast } from '../../stores/toastStore';
+import { getChangedFields } from '../../utils/sessionDetails';
+
+/** @param {{route: {params: {tattooId: string, sessionId: string}}}} props */
+export function SessionEditScreen({ route }) {
+  const { tattooId, sessionId } = route.params;
+  const tattoo = useTattoo(tattooId);
+  const session = tattoo?.sessions.find(({ id }) => id === sessionId);
+  if (!session) return <RemovedItemScreen itemName={tattoo ? 'session' : 'tattoo'} />;
+  return <SessionEditForm tattoo={tattoo} initialSession={session} />;
+}
+
+function SessionEditForm({ tattoo, initialSession }) {
+  const navigation = useNavigation();
+  const { correctSession } = useActions();
+  const { playSuccess } = useHaptics();
+  // Changes are relative to what the form showed, so another phone's edit is not written back.
+  const [session] = useState(initialSession);
+  const detailsForm = useSessionDetailsForm({ sessions: tattoo.sessions, session });
+  const isSavedRef = useRef(false);
+
+  const save = useAsyncTask(async (details) => {
+    if (isSavedRef.current) return;
+    const changes = getChangedFields(session, details);
+    if (Object.keys(changes).length > 0) {
+      await correctSession({ tattooId: tattoo.id, sessionId: session.id, changes });
+      playSuccess();
+      showToast('Changes saved');
+    }
+    isSavedRef.current = true;
+    navigation.goBack();
+  });
+
+  const footer = (
+    <>
+      <Banner tone="error" message={save.errorMessage} />
+      <Button
+        label="Save changes"
+        isLoading={save.isRunning}
+        onPress={() => detailsForm.submitDetails(save.runTask)}
+      />
+    </>
+  );
+  return (
+    <Screen header={<StackHeader title="Edit details" />} footer={footer}>
+      <SessionDetailsFields detailsForm={detailsForm} />
+      <AppText variant="small" color="textSecondary">
+        Changes are added to the ledger as a correction. The earlier version stays on record.
+      </AppText>
+      <DiscardGuard isActive={detailsForm.form.formState.isDirty} isSavedRef={isSavedRef} />
+    </Screen>
+  );
+}
