@@ -3,6 +3,7 @@ const { expo } = require('../app.json');
 module.exports = {
   name: `${expo.name} Dev`,
   slug: `${expo.slug}-dev`,
+  version: expo.version,
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
