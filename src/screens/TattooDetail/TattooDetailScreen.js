@@ -63,8 +63,9 @@ export function TattooDetailScreen({ navigation, route }) {
       header={<StackHeader title={tattoo.name} action={editButton} />}
       footer={
         <Button
-          label={sessions.length > 0 ? 'New session' : 'Take first photo'}
+          label={sessions.length > 0 || tattoo.failureMessage ? 'New session' : 'Take first photo'}
           icon={canAddSession ? Camera : Lock}
+          isDisabled={tattoo.failureMessage !== null}
           onPress={addSession}
         />
       }

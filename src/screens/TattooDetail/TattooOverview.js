@@ -33,7 +33,8 @@ export function TattooOverview({ tattoo, onSelectSession }) {
       <View style={styles.summary}>
         <SyncStatusChip />
         <TattooProblems tattoo={tattoo} />
-        {hasBaseline ? <ProgressHero tattoo={tattoo} /> : <FirstPhotoPrompt />}
+        {hasBaseline && <ProgressHero tattoo={tattoo} />}
+        {!hasTimeline && <FirstPhotoPrompt />}
         <ProgressStats tattoo={tattoo} />
         {note && <Banner icon={note.tone === 'success' ? Award : Stethoscope} {...note} />}
       </View>

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { SessionProblemBanner } from '../../components/SessionProblemBanner';
+import { useAccount } from '../../hooks/useAccount';
 import { useActions } from '../../hooks/useActions';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { spacing } from '../../theme';
@@ -48,7 +49,11 @@ export function TattooProblems({ tattoo }) {
 function RefusedTattooBanner({ tattoo }) {
   const navigation = useNavigation();
   const { retryTattoo } = useActions();
-  const retry = useAsyncTask(() => retryTattoo(tattoo.id));
+  const { isPro } = useAccount();
+  const retry = useAsyncTask(async () => {
+    // A tattoo that was deleted on another device is sent again under a new id.
+    navigation.setParams({ tattooId: await retryTattoo(tattoo.id) });
+  });
   return (
     <Banner
       tone="error"
@@ -62,7 +67,7 @@ function RefusedTattooBanner({ tattoo }) {
         isLoading={retry.isRunning}
         onPress={retry.runTask}
       />
-      {!tattoo.canAddSession && (
+      {!isPro && (
         <Button
           variant="secondary"
           isCompact

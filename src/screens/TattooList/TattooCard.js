@@ -31,7 +31,7 @@ export function TattooCard({ tattoo, onPress }) {
       onPress={onPress}
       style={styles.card}
     >
-      <Cover baseline={sessions[0]} latestSession={latestSession} />
+      <Cover baseline={sessions[0] ?? tattoo.rejectedSessions[0]} latestSession={latestSession} />
       <View style={styles.summary}>
         <View style={styles.texts}>
           <AppText variant="h3">{name}</AppText>
