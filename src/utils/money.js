@@ -35,19 +35,20 @@ export function formatAmountInput(amountMinor, { currency, decimalSeparator }) {
   return amount.toFixed(Number.isInteger(amount) ? 0 : digitCount).replace('.', decimalSeparator);
 }
 
-/** Maps full-width and Arabic-Indic characters to ASCII, and drops the ",-" of "120,-". */
+/** Maps full-width and Arabic-Indic characters to ASCII, and drops the punctuation of "kr. 120,-". */
 function normalizeAmountText(text) {
   return text
     .normalize('NFKC')
     .replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16)
     .replace(/[٫٬]/g, (separator) => ARABIC_SEPARATORS[separator])
     .replace(/['’]/g, ' ')
-    .replace(/[.,][-–]/, '')
+    .replace(/[.,][-–]$/, '')
+    .replace(/([a-z])\./gi, '$1')
     .trim();
 }
 
 function isUnitOfCurrency(unitText, currency) {
-  const unit = unitText.replace(/[\s.]/g, '').toUpperCase();
+  const unit = unitText.trim().toUpperCase();
   const symbol = CURRENCIES.find(({ code }) => code === currency)?.symbol.toUpperCase() ?? '';
   return ['', currency, symbol, currency.slice(0, 2) + symbol].includes(unit);
 }
