@@ -4,8 +4,8 @@ const APPLE_SIGN_IN_ENTITLEMENT = 'com.apple.developer.applesignin';
 /** Release builds refuse plain HTTP on both platforms. */
 function assertApiUrl(apiUrl = '') {
   if (/^https:\/\/\S+$/.test(apiUrl)) return;
-  console.error(`EXPO_PUBLIC_API_URL must be the API's https:// URL, got "${apiUrl}".`);
-  // Expo prints a stack trace with any thrown error.
+  // Expo adds a stack trace to a thrown error, and mutes the console when it prints JSON.
+  process.stderr.write(`EXPO_PUBLIC_API_URL must be the API's https:// URL, got "${apiUrl}".\n`);
   process.exit(1);
 }
 

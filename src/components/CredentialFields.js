@@ -54,7 +54,7 @@ export function NewPasswordField(props) {
       label="New password"
       icon={Lock}
       isPassword
-      placeholder={`${MIN_PASSWORD_LENGTH} characters or more`}
+      placeholder={`${MIN_PASSWORD_LENGTH}+ characters`}
       autoComplete="new-password"
       passwordRules={`minlength: ${MIN_PASSWORD_LENGTH};`}
       returnKeyType="go"

@@ -8,6 +8,9 @@ import { getErrorMessage } from '../../utils/errorMessages';
 /** @typedef {{tone: import('../../theme/colors').Tone, message: string}} Notice */
 
 const OFFLINE_NOTICE = { tone: 'warning', message: 'You’re offline. Connect to subscribe.' };
+/** The server is asked only after the store has answered, so the user may already have paid. */
+const UNCONFIRMED_MESSAGE =
+  'Fadeline couldn’t confirm your purchase yet. If the store charged you, use Restore purchases in a moment.';
 const NO_SUBSCRIPTION_NOTICE = {
   tone: 'info',
   message: 'There’s no active subscription on this store account.',
@@ -16,7 +19,9 @@ const NO_SUBSCRIPTION_NOTICE = {
 /** A cancelled or pending purchase is not a failure. */
 function getErrorNotice(error) {
   const isFailure = !['purchase_cancelled', 'purchase_pending'].includes(error.code);
-  return { tone: isFailure ? 'error' : 'info', message: getErrorMessage(error) };
+  const isServerUnavailable = error.name === 'ApiError' && (error.status ?? 500) >= 500;
+  const message = isServerUnavailable ? UNCONFIRMED_MESSAGE : getErrorMessage(error);
+  return { tone: isFailure ? 'error' : 'info', message };
 }
 
 /**

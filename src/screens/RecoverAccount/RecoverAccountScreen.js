@@ -38,14 +38,14 @@ export function RecoverAccountScreen({ route }) {
   );
   return (
     <Screen
-      header={<StackHeader title="Forgot password" />}
+      header={<StackHeader title="Recovery" />}
       footer={footer}
       contentStyle={{ gap: spacing.xl }}
     >
       <FormIntro
         icon={KeyRound}
         title="Use your recovery code"
-        message="Enter the code you saved, and choose a new password."
+        message="Enter your code and choose a new password."
       />
       <EmailField control={control} onSubmitEditing={() => form.setFocus('recoveryCode')} />
       <FormTextField

@@ -7,7 +7,7 @@ import { Wordmark } from '../../components/Wordmark';
 import { spacing, useTheme } from '../../theme';
 import { buildMandalaPaths, MANDALA_RADIUS } from './mandalaPaths';
 
-const MANDALA_HEIGHT_RATIO = 0.15;
+const MANDALA_HEIGHT_RATIO = 0.18;
 const VIEW_BOX = [-MANDALA_RADIUS, 2 - MANDALA_RADIUS, 2 * MANDALA_RADIUS, MANDALA_RADIUS];
 
 /** A fading tattoo, the wordmark and one line on what the app does. */

@@ -103,7 +103,7 @@ export function WelcomeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xxl, paddingTop: spacing.xxl },
+  content: { gap: spacing.xxxl, paddingTop: spacing.xxl },
   form: { gap: spacing.lg },
   recoveryButton: { alignSelf: 'flex-end', marginVertical: -spacing.sm, paddingHorizontal: 0 },
 });

@@ -1,0 +1,135 @@
+import { expect, test } from '@playwright/test';
+
+import { DEMO_PASSWORD } from '../../server/dev/demo/demoAccounts.js';
+import { sendRequest } from '../../server/dev/demo/apiClient.js';
+import {
+  authenticateAccount,
+  grantSubscription,
+  lapseSubscription,
+} from '../../server/dev/demo/demoApi.js';
+import { fillField, getButton, openSettings, setBillingOutcome } from '../support/account.js';
+import { createAccount, createEmail, getApiUrl, openApp, signIn } from '../support/app.js';
+import { captureScreen } from '../support/captureScreen.js';
+
+async function captureState(page, name, text) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+async function openAccountSettings(page, account) {
+  await signIn(page, account);
+  await openSettings(page);
+}
+
+test('welcome', async ({ page }) => {
+  await openApp(page);
+  await captureState(page, 'welcome', 'See how far your tattoo has faded.');
+
+  await fillField(page, 'Email', 'name@example');
+  await getButton(page, 'Create account').click();
+  await captureState(page, 'welcome-invalid', 'Check the box to continue.');
+
+  await page.getByRole('radio', { name: 'I have an account' }).click();
+  await fillField(page, 'Email', createEmail());
+  await fillField(page, 'Password', 'not-the-password');
+  await getButton(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'welcome-refused');
+
+  await getButton(page, 'Forgot your password?').click();
+  await captureState(page, 'recover-account', 'Use your recovery code');
+});
+
+test('disclaimer', async ({ page }) => {
+  const credentials = { apiUrl: getApiUrl(), email: createEmail(), password: DEMO_PASSWORD };
+  await authenticateAccount(credentials, '/auth/register');
+  await openApp(page);
+  await page.getByRole('radio', { name: 'I have an account' }).click();
+  await fillField(page, 'Email', credentials.email);
+  await fillField(page, 'Password', DEMO_PASSWORD);
+  await getButton(page, 'Sign in').click();
+  await captureState(page, 'disclaimer', 'Before you start');
+});
+
+test('settings of a free user', async ({ page }) => {
+  await openAccountSettings(page, await createAccount());
+  await captureState(page, 'settings-free', 'Free plan');
+
+  await getButton(page, 'What Fadeline stores').click();
+  await captureState(page, 'settings-stored-data', 'Crash reports');
+});
+
+test('settings of a subscriber, and deletion', async ({ page }) => {
+  const account = await createAccount();
+  await grantSubscription(account);
+  await openAccountSettings(page, account);
+  await captureState(page, 'settings-subscribed', 'Subscribed until');
+
+  const confirmDeletion = async () => {
+    await page.getByRole('checkbox').click();
+    await getButton(page, 'Delete everything').click();
+  };
+  await getButton(page, 'Delete my data').click();
+  await captureState(page, 'settings-delete', 'Delete all your data?');
+  await page.route('**/me', (route) => route.abort());
+  await confirmDeletion();
+  await captureState(page, 'settings-delete-failed', 'Nothing was deleted');
+
+  await page.unroute('**/me');
+  await getButton(page, 'Delete my data').click();
+  await confirmDeletion();
+  await captureState(page, 'welcome-deleted', 'Your data has been deleted');
+});
+
+test('settings after a lapse, and an expired sign-in', async ({ page }) => {
+  const account = await createAccount();
+  await lapseSubscription(account);
+  await openAccountSettings(page, account);
+  await captureState(page, 'settings-lapsed', 'Pro ended');
+
+  const passwords = { currentPassword: DEMO_PASSWORD, newPassword: 'another-password' };
+  await sendRequest(account, 'POST', '/me/password', passwords);
+  await getButton(page, 'Download my data').click();
+  await captureState(page, 'welcome-expired', 'Sign in again');
+});
+
+test('password and recovery code', async ({ page }) => {
+  await openAccountSettings(page, await createAccount());
+  await getButton(page, 'Recovery code').click();
+  await captureState(page, 'recovery-code', 'Keep a way back in');
+
+  await fillField(page, 'Current password', DEMO_PASSWORD);
+  await getButton(page, 'Create my code').click();
+  await captureState(page, 'recovery-code-created', 'Save this code now');
+
+  await getButton(page, 'I’ve saved it').click();
+  await getButton(page, 'Change password').click();
+  await fillField(page, 'Current password', 'not-the-password');
+  await fillField(page, 'New password', 'another-password');
+  await getButton(page, 'Change password').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'change-password');
+});
+
+test('paywall', async ({ page, context }) => {
+  await openAccountSettings(page, await createAccount());
+  await getButton(page, 'See what Pro adds').click();
+  await captureState(page, 'paywall', 'Likely finish');
+
+  await getButton(page, 'Restore purchases').click();
+  await captureState(page, 'paywall-nothing-to-restore', 'no active subscription');
+
+  const textsByOutcome = {
+    pend: 'waiting for approval',
+    fail: 'didn’t go through',
+    unavailable: 'Your plan hasn’t changed',
+  };
+  for (const [outcome, text] of Object.entries(textsByOutcome)) {
+    await setBillingOutcome(page, outcome);
+    await getButton(page, 'Subscribe').click();
+    await captureState(page, `paywall-${outcome}`, text);
+  }
+
+  await context.setOffline(true);
+  await captureState(page, 'paywall-offline', 'Connect to subscribe');
+});
