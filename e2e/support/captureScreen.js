@@ -54,6 +54,8 @@ async function applyVariant(page, { colorScheme, viewport, textScale = 1 }) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   // The resize may have mounted new text.
   await page.evaluate(setTextScale, textScale);
+  // A lazy image that is off screen would otherwise never complete.
+  await page.evaluate(() => [...document.images].forEach((image) => (image.loading = 'eager')));
   await page.waitForFunction(() => [...document.images].every((image) => image.complete));
 }
 
