@@ -365,9 +365,10 @@ paths:
       summary: Upload the photo that a ledger entry names
       description: >-
         The bytes must match the `photoSha256` of the entry. More than 15 MB or 50 megapixels is
-        413.
+        413. A body that is empty or not a readable JPEG is 400 `invalid_photo`.
       requestBody:
-        required: true
+        # The handler refuses an empty body, with a message for the user.
+        required: false
         content:
           image/jpeg:
             schema: { type: string, format: binary }
@@ -378,6 +379,9 @@ paths:
     get:
       operationId: getPhoto
       summary: Download a photo
+      description: >-
+        The response is privately cacheable and immutable, unless the request has
+        `Cache-Control: no-store`.
       parameters:
         - name: size
           in: query

@@ -50,7 +50,8 @@ export async function startServer(config) {
   const pool = createPool({ databaseUrl, logger, size: API_POOL_SIZE });
   const bulkPool = createPool({ databaseUrl, logger, size: bulkPoolSize });
   const analysisQueue = await openAnalysisQueue({ pool: bulkPool, options: analysis, logger });
-  const photoAnalyzer = config.photoAnalyzer ?? createPhotoAnalyzer();
+  const photoAnalyzer =
+    config.photoAnalyzer ?? createPhotoAnalyzer({ threadCount: analysis.concurrency });
   const services = createServices({ config, pool, bulkPool, analysisQueue, photoAnalyzer });
   const httpServer = createServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },

@@ -13,9 +13,10 @@ export function serializeError({ name, code, message, stack, cause }) {
 
 /**
  * @param {string} level
- * @param {import('pino').DestinationStream} [destination] Default: standard output.
+ * @param {import('pino').DestinationStream} [destination] Default: standard output, written
+ *   asynchronously and flushed at exit.
  * @returns {import('pino').Logger}
  */
-export function createLogger(level, destination) {
+export function createLogger(level, destination = pino.destination({ sync: false })) {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }

@@ -1,8 +1,11 @@
-/** The bytes of a key never change. `Vary` keeps them from the next account on a shared phone. */
-const PHOTO_HEADERS = {
-  'Content-Type': 'image/jpeg',
-  'Cache-Control': 'private, max-age=31536000, immutable',
-};
+/**
+ * The bytes of a key never change. A client that keeps its own files asks for `no-store`, so that
+ * no copy in its HTTP cache outlives a sign-out or a deletion.
+ */
+function getPhotoCacheControl(requestHeaders) {
+  const isStorageRefused = requestHeaders['cache-control']?.includes('no-store');
+  return isStorageRefused ? 'no-store' : 'private, max-age=31536000, immutable';
+}
 
 /**
  * @param {import('express').Express} app
@@ -18,9 +21,10 @@ export function addMediaRoutes(app, { mediaService }) {
     response.status(204).end();
   });
 
-  app.get('/media/:photoKey', async ({ caller, params, query }, response) => {
+  app.get('/media/:photoKey', async ({ caller, headers, params, query }, response) => {
     const size = { isThumbnail: query.size === 'thumbnail' };
     const bytes = await mediaService.getPhoto(caller, params.photoKey, size);
-    response.set(PHOTO_HEADERS).vary('Authorization').send(bytes);
+    response.set('Cache-Control', getPhotoCacheControl(headers)).vary('Authorization');
+    response.type('jpeg').send(bytes);
   });
 }
