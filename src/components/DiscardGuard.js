@@ -8,7 +8,7 @@ import { Dialog } from './Dialog';
  * While `isActive`, asks before a back button or a back gesture leaves the screen. A screen that
  * has saved sets `isSavedRef.current` to true and then navigates.
  * @param {{isActive: boolean, isSavedRef: import('react').RefObject<boolean>, title?: string,
- *   message?: string, discardLabel?: string, cancelLabel?: string}} props
+ *   message?: string, discardLabel?: string, cancelLabel?: string, onDiscard?: () => void}} props
  */
 export function DiscardGuard(props) {
   const { isActive, isSavedRef, discardLabel = 'Discard', cancelLabel = 'Keep editing' } = props;
@@ -23,6 +23,7 @@ export function DiscardGuard(props) {
 
   function discardChanges() {
     setBlockedAction(null);
+    props.onDiscard?.();
     navigation.dispatch(blockedAction);
   }
 

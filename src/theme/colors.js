@@ -9,7 +9,7 @@ export const photoColors = {
   scrimStrong: 'rgba(15, 13, 14, 0.92)',
   scrimClear: 'rgba(15, 13, 14, 0)',
   track: 'rgba(255, 255, 255, 0.22)',
-  outline: 'rgba(15, 13, 14, 0.35)',
+  outline: 'rgba(15, 13, 14, 0.6)',
 };
 
 /** One swatch for each Fitzpatrick skin type. */
