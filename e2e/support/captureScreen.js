@@ -47,6 +47,12 @@ function getScrollOverflow() {
   return Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight));
 }
 
+/** Runs in the page, and returns whether all have loaded. A lazy image off screen never would. */
+function loadAllImages() {
+  for (const image of document.images) image.loading = 'eager';
+  return [...document.images].every((image) => image.complete);
+}
+
 async function applyVariant(page, { colorScheme, viewport, textScale = 1 }) {
   await page.emulateMedia({ colorScheme });
   await page.evaluate(setTextScale, textScale);
@@ -54,9 +60,7 @@ async function applyVariant(page, { colorScheme, viewport, textScale = 1 }) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   // The resize may have mounted new text.
   await page.evaluate(setTextScale, textScale);
-  // A lazy image that is off screen would otherwise never complete.
-  await page.evaluate(() => [...document.images].forEach((image) => (image.loading = 'eager')));
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.waitForFunction(loadAllImages);
 }
 
 async function writeContactSheet(screenshots, filePath) {
