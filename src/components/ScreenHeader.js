@@ -38,7 +38,7 @@ export function StackHeader({ title, action, onBack, backIcon = ArrowLeft, backL
   return (
     <View style={styles.header}>
       <IconButton icon={backIcon} label={backLabel} onPress={onBack ?? navigation.goBack} />
-      <AppText role="heading" variant="h3" isCentered numberOfLines={1} style={styles.titles}>
+      <AppText role="heading" variant="h3" isCentered numberOfLines={2} style={styles.titles}>
         {title}
       </AppText>
       <View style={styles.action}>{action}</View>
