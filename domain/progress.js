@@ -26,6 +26,7 @@ const MEASUREMENT_NOISE_PCT = 3;
 /** A difference between two measurements carries the error of both. */
 const MIN_MEASURABLE_CHANGE_PCT = 2 * MEASUREMENT_NOISE_PCT;
 const MIN_PLATEAU_TREATMENT_COUNT = 2;
+const RECENT_PRICE_COUNT = 3;
 
 /**
  * @template {ProgressSession} Session
@@ -137,9 +138,9 @@ export function sumCosts(sessions) {
 
 /**
  * @param {ProgressTattoo & {sessions: {cost: Cost | null}[]}} tattoo
- * @returns {{total: Cost, perTreatment: Cost} | null} The remaining count times the median price
- *   of a treatment, in the currency last paid. Null without a price, when nothing remains, and
- *   when the forecast is too slow for a total to be meaningful.
+ * @returns {{total: Cost, perTreatment: Cost} | null} The remaining count times the median recent
+ *   price of a treatment, in the currency last paid. Null without a price, when nothing remains,
+ *   and when the forecast is too slow for a total to be meaningful.
  */
 export function estimateCostToFinish(tattoo) {
   const remaining = tattoo.forecast?.remaining;
@@ -152,6 +153,7 @@ export function estimateCostToFinish(tattoo) {
   const { currency } = paidSessions[paidSessions.length - 1].cost;
   const prices = paidSessions
     .filter(({ cost }) => cost.currency === currency)
+    .slice(-RECENT_PRICE_COUNT)
     .map(({ cost, treatmentCount }) => cost.amountMinor / treatmentCount);
   const amountMinor = Math.round(computeMedian(prices));
   return {

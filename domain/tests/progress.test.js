@@ -207,6 +207,15 @@ describe('estimateCostToFinish', () => {
     });
   });
 
+  test('follows the three most recent prices', () => {
+    const prices = [30000, 30000, 30000, 10000, 10000];
+    const entries = prices.map((price, index) => [30 + 10 * index, createCost(price)]);
+    assert.equal(
+      estimateCostToFinish(createTattoo([0, ...entries])).perTreatment.amountMinor,
+      10000,
+    );
+  });
+
   test('uses only prices in the currency last paid', () => {
     const entries = [0, [40, createCost(20000)], [64, createCost(15000, 'JPY')]];
     assert.deepEqual(estimateTotal(entries), { amountMinor: 60000, currency: 'JPY' });

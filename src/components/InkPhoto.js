@@ -30,7 +30,7 @@ export function InkPhoto({ session, aspectRatio, size, tag, style }) {
         }}
       />
       {tag && (
-        <AppText variant="chip" style={styles.tag}>
+        <AppText variant="chip" maxFontSizeMultiplier={1.4} style={styles.tag}>
           {tag}
         </AppText>
       )}

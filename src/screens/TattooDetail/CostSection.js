@@ -29,7 +29,7 @@ export function CostSection({ tattoo }) {
           />
           {estimate && (
             <Figure
-              label="Likely to finish"
+              label="Likely still to pay"
               value={formatMoney(estimate.total)}
               explanation={`${tattoo.forecast.remaining} more at about ${formatMoney(estimate.perTreatment)}`}
             />

@@ -44,7 +44,7 @@ export function GoalCelebration({ tattoo }) {
   }
 
   const sessions = tattoo.sessions.slice(0, tattoo.sessions.indexOf(goalSession) + 1);
-  const treatmentText = formatCount(countAllTreatments({ ...tattoo, sessions }), 'treatment');
+  const sessionCountText = formatCount(countAllTreatments({ ...tattoo, sessions }), 'session');
   return (
     <ModalSurface placement="center" onClose={closeDialog}>
       <InkPhotoPair sessions={[sessions[0], goalSession]} style={styles.photos} />
@@ -56,7 +56,7 @@ export function GoalCelebration({ tattoo }) {
           You reached your goal
         </AppText>
         <AppText color="textSecondary" isCentered>
-          {`It took ${treatmentText} and a lot of patience. ${getGoalAdvice(tattoo.goalFadePct)}`}
+          {`It took ${sessionCountText} and a lot of patience. ${getGoalAdvice(tattoo.goalFadePct)}`}
         </AppText>
       </View>
       <View style={styles.texts}>

@@ -6,8 +6,8 @@ import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
 import { GOAL_STROKE, MEASURED_STROKE, PROJECTED_STROKE } from '../../components/FadeCurvePlot';
-import { IconBadge } from '../../components/IconBadge';
 import { radius, spacing, useTheme } from '../../theme';
 
 /** A fixed drawing, unrelated to the user's figures. */
@@ -48,9 +48,7 @@ export function LockedForecast() {
             strokeWidth={2}
           />
         </Svg>
-        <View style={styles.lock}>
-          <IconBadge icon={Lock} size={44} isRound />
-        </View>
+        <Chip icon={Lock} label="Example" style={styles.lock} />
       </View>
       <View style={styles.texts}>
         <AppText variant="h4">See when you’ll be done</AppText>
@@ -69,6 +67,6 @@ export function LockedForecast() {
 
 const styles = StyleSheet.create({
   preview: { aspectRatio: 2.4, padding: spacing.sm, borderRadius: radius.control },
-  lock: { position: 'absolute', right: spacing.lg, bottom: spacing.md },
+  lock: { position: 'absolute', right: spacing.md, bottom: spacing.md },
   texts: { gap: spacing.xs },
 });

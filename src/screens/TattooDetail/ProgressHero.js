@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { countTreatments } from '../../../domain/forecast';
 import { findLatestMeasuredSession } from '../../../domain/progress';
@@ -10,14 +10,15 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { photoColors, radius, spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import { getGoalLabel } from '../../utils/tattooLabels';
 import { formatCount } from '../../utils/text';
 
 const PHOTO_ASPECT_RATIO = 0.9;
-const RING_SIZE = 104;
+const MAX_NARROW_WIDTH = 360;
+const RING_SIZE = { narrow: 88, regular: 112 };
 const SCRIM_COLORS = [photoColors.scrimClear, photoColors.scrim, photoColors.scrimStrong];
+const SCRIM_LOCATIONS = [0, 0.42, 1];
 const UNFINISHED_PHOTO_TAGS = {
-  pending_upload: 'New photo saved on this phone',
+  pending_upload: 'New photo not uploaded yet',
   analyzing: 'Checking your new photo…',
 };
 
@@ -38,6 +39,7 @@ export function ProgressHero({ tattoo }) {
   const session = measuredSession ?? sessions[0];
   const isFullPhotoReady = usePhotoUri(session.photoKey, 'full').status === 'ready';
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width <= MAX_NARROW_WIDTH;
   const unfinishedSession = sessions.find(({ status }) => status in UNFINISHED_PHOTO_TAGS);
   return (
     <View style={styles.hero}>
@@ -49,21 +51,26 @@ export function ProgressHero({ tattoo }) {
       />
       <LinearGradient
         colors={SCRIM_COLORS}
+        locations={SCRIM_LOCATIONS}
         style={[styles.caption, isLargeText ? styles.stackedCaption : styles.overlaidCaption]}
       >
         <View style={[styles.texts, !isLargeText && styles.textsBesideRing]}>
           <AppText variant="label" style={styles.secondaryText}>
-            {`${getGoalLabel(goalFadePct)} · ${goalFadePct}%`}
+            {formatDate(session.visitDate)}
           </AppText>
-          <AppText variant="h2" style={styles.text}>
+          <AppText variant={isNarrow ? 'h4' : 'h2'} style={styles.text}>
             {getHeadline(tattoo, session)}
           </AppText>
           <AppText variant="small" style={styles.secondaryText}>
-            {formatDate(session.visitDate)}
+            {`Goal: ${goalFadePct}% faded`}
           </AppText>
         </View>
         <View style={styles.ring}>
-          <FadeRing fadePct={measuredSession?.fadePct ?? null} size={RING_SIZE} isOnPhoto />
+          <FadeRing
+            fadePct={measuredSession?.fadePct ?? null}
+            size={isNarrow ? RING_SIZE.narrow : RING_SIZE.regular}
+            isOnPhoto
+          />
         </View>
       </LinearGradient>
     </View>
@@ -80,7 +87,6 @@ const styles = StyleSheet.create({
     left: 0,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    paddingTop: spacing.xxl,
   },
   stackedCaption: { flexDirection: 'column-reverse', alignItems: 'flex-start' },
   texts: { gap: 2 },

@@ -19,14 +19,19 @@ function getRemainingStat(tattoo) {
 
 /** @param {{tattoo: import('../../stores/tattooView').TattooView}} props */
 export function ProgressStats({ tattoo }) {
+  const { priorTreatmentCount } = tattoo;
+  const completedLabel =
+    priorTreatmentCount > 0
+      ? `Sessions so far, with ${priorTreatmentCount} earlier`
+      : 'Sessions so far';
   return (
     <TileGrid columnCount={3}>
-      <StatTile icon={Zap} value={String(countAllTreatments(tattoo))} label="Treatments so far" />
+      <StatTile icon={Zap} value={String(countAllTreatments(tattoo))} label={completedLabel} />
       <StatTile
         icon={Ruler}
         tone="info"
         value={formatRange(getSessionRange(tattoo.kdScore))}
-        label="Kirby-Desai estimate"
+        label="Typical total (Kirby-Desai)"
       />
       <StatTile icon={Flag} tone="success" {...getRemainingStat(tattoo)} />
     </TileGrid>

@@ -11,6 +11,8 @@ import { formatCount } from '../../utils/text';
 
 /** @typedef {import('../../stores/tattooView').TattooView} TattooView */
 
+/** A perfect fit to past photos does not make the future certain. */
+const MAX_CONFIDENCE_PCT = 99;
 const CONFIDENCE_LEVELS = [
   { minPct: 75, label: 'High' },
   { minPct: 40, label: 'Medium' },
@@ -37,7 +39,7 @@ function describeSetback({ kind, treatmentCount }) {
   }
   return {
     title: kind === 'slowed' ? 'Fading has slowed' : 'Not much change yet',
-    message: `Your last ${treatmentCount} treatments made little visible difference. That’s common, so ask your provider whether a longer break or other settings could help.`,
+    message: `Your last ${treatmentCount} sessions made little visible difference. That can happen. Ask your provider whether a longer break or other settings could help.`,
   };
 }
 
@@ -105,7 +107,7 @@ export function describeCompletion(tattoo, today) {
  * @returns {{confidencePct: number, level: string, explanation: string}}
  */
 export function describeConfidence({ sessions, forecast }) {
-  const confidencePct = Math.round(forecast.confidence * 100);
+  const confidencePct = Math.min(MAX_CONFIDENCE_PCT, Math.round(forecast.confidence * 100));
   const level = CONFIDENCE_LEVELS.find(({ minPct }) => confidencePct >= minPct);
   const photoCount = listMeasuredPoints(sessions).length - 1;
   const photoCountText = formatCount(photoCount, 'follow-up photo');

@@ -52,8 +52,8 @@ export function PlanFields({ control }) {
       </Section>
       <Section title="Already started?" description="If not, leave these as they are.">
         <Stepper
-          label="Earlier treatments"
-          description="Laser treatments before your first photo"
+          label="Earlier sessions"
+          description="Laser sessions before your first photo"
           value={priorCount.value}
           onChange={priorCount.onChange}
           min={0}

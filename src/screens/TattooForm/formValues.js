@@ -1,12 +1,13 @@
 import { TATTOO_DEFAULTS, TATTOO_FIELDS } from '../../../domain/tattoo';
 import { getToday } from '../../utils/dates';
+import { pickFields } from '../../utils/pickFields';
 
 /**
  * @param {import('../../stores/tattooView').TattooView | undefined} tattoo
  * @returns {object} Every field of `TATTOO_FIELDS`. A new tattoo has no location or skin type.
  */
 export function getInitialValues(tattoo) {
-  if (tattoo) return Object.fromEntries(TATTOO_FIELDS.map((field) => [field, tattoo[field]]));
+  if (tattoo) return pickFields(tattoo, TATTOO_FIELDS);
   return {
     name: '',
     location: null,

@@ -56,6 +56,7 @@ export function TattooListScreen({ navigation }) {
           </View>
         )}
         ListHeaderComponent={SyncStatusChip}
+        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<SyncRefreshControl />}
         contentContainerStyle={styles.list}
       />
