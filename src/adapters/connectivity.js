@@ -9,6 +9,8 @@ import { AppState } from 'react-native';
 export function createConnectivity(apiUrl) {
   // netinfo's default is a Google host, and a captive portal answers 200 to any URL.
   configure({
+    // Otherwise Android reports the system's own check and never asks this URL.
+    useNativeReachability: false,
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok && (await response.json()).status === 'ok',

@@ -104,6 +104,11 @@ export function createAccountManager(adapters, store) {
       .catch(() => {});
   }
 
+  async function wipeAccount(account) {
+    await signInStorage.scheduleWipe(account.userId);
+    await endSignIn(account, 'deleted', () => signInStorage.wipeAccount(account.userId));
+  }
+
   function getAccount() {
     if (!activeAccount) throw new DeviceError('unauthorized', 'No account is signed in');
     return activeAccount;
@@ -115,8 +120,7 @@ export function createAccountManager(adapters, store) {
     completeSignIn,
     signOut,
     expireSignIn: (account) => endSignIn(account, 'expired'),
-    wipeAccount: (account) =>
-      endSignIn(account, 'deleted', () => signInStorage.wipeAccount(account.userId)),
+    wipeAccount,
     resumeSync: () => activeAccount?.resume(),
     suspend: () => runExclusive(closeActiveAccount),
   };

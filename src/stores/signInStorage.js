@@ -21,6 +21,7 @@ const PENDING_WIPE_KEY = 'fadeline/pendingWipeUserId';
  *     Promise<Profile>,
  *   clearSignIn: () => Promise<void>,
  *   clearTemporaryFiles: () => Promise<void>,
+ *   scheduleWipe: (userId: string) => Promise<void>,
  *   wipeAccount: (userId: string) => Promise<void>,
  * }} Any failed read means signed out.
  */
@@ -37,9 +38,12 @@ export function createSignInStorage(adapters) {
     await Promise.all([sharing.clearFiles(), photoProcessing.clearFiles()]);
   }
 
-  async function wipeAccount(userId) {
+  async function scheduleWipe(userId) {
     // A full disk must not prevent the wipe itself.
     await storage.writeValue(PENDING_WIPE_KEY, userId).catch(() => {});
+  }
+
+  async function wipeAccount(userId) {
     await createAccountStorage(adapters, userId).removeEverything();
     await clearTemporaryFiles();
     await storage.removeValue(PENDING_WIPE_KEY);
@@ -71,5 +75,5 @@ export function createSignInStorage(adapters) {
     return profile;
   }
 
-  return { readSignIn, writeSignIn, clearSignIn, clearTemporaryFiles, wipeAccount };
+  return { readSignIn, writeSignIn, clearSignIn, clearTemporaryFiles, scheduleWipe, wipeAccount };
 }

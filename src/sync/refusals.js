@@ -77,6 +77,7 @@ function listOrphanedCaptures(tattooId, state) {
  *   they stay listed and can be sent again. Without any, the tattoo is gone.
  */
 export function detachDeletedTattoo(tattooId, state) {
+  if (!state.record && state.operations.length === 0) return state;
   if (findOperation(state, 'deleteTattoo')) return { record: null, operations: [] };
 
   const tattoo = projectTattoo(tattooId, state) ?? { ...RECOVERED_TATTOO, startDate: getToday() };

@@ -73,8 +73,6 @@ async function handleRefusal(context, tattooId, operation, error) {
     await replica.updateState(tattooId, (state) => ({ ...state, notice: SYNC_MESSAGES.rebased }));
     throw error;
   }
-  if (error.code === 'subscription_required' && (await context.submitRenewal())) return;
-
   await replica.updateState(tattooId, (state) =>
     refuseOperation(tattooId, state, operation, getErrorMessage(error)),
   );
@@ -90,10 +88,16 @@ async function handleRefusal(context, tattooId, operation, error) {
  */
 export async function sendOperation(context, tattooId, operation) {
   const send = TATTOO_SENDERS[operation.type] ?? (operation.isRecorded ? sendPhoto : sendEntry);
+  const wasPro = context.isPro();
   try {
     await context.replica.updateState(tattooId, await send(context, tattooId, operation));
   } catch (error) {
     if (!isRefusal(error) && error.code !== 'photo_missing') throw error;
+    if (error.code === 'subscription_required' && !wasPro) {
+      // The store may have renewed the subscription since the server last saw a receipt.
+      await context.submitRenewal();
+      if (context.isPro()) return;
+    }
     await handleRefusal(context, tattooId, operation, error);
   }
 }

@@ -11,8 +11,7 @@ import { sendOperation } from './sendOperation';
  * @property {import('./replica').Replica} replica
  * @property {import('./storage/accountStorage').AccountStorage} storage
  * @property {() => boolean} isPro
- * @property {() => Promise<boolean>} submitRenewal Posts the store's receipt, and resolves to
- *   whether that turned a free user into a pro user.
+ * @property {() => Promise<unknown>} submitRenewal Posts the store's current receipt, if any.
  * @property {(task: () => Promise<unknown>) => Promise<unknown>} trackActivity
  * @property {(error: unknown) => void} onError For failures in the background.
  */

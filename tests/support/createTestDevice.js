@@ -102,3 +102,30 @@ export const countRequests = (server, pattern) =>
   server.requests.filter(({ method, path }) => pattern.test(`${method} ${path}`)).length;
 
 export const listEntryKinds = (server) => server.rows.entries.map(({ kind }) => kind);
+
+const WRITE_METHODS = {
+  keyValueStorage: ['setItem', 'multiRemove'],
+  photoFiles: ['writeBytes', 'removeFile', 'removeDirectory', 'removeUri'],
+  tokenStorage: ['setToken', 'clearToken'],
+};
+
+/**
+ * Lets `writeCount` more writes through and fails every later one, which leaves on disk what a kill
+ * at that point would. Returns a function that restores the storage and tells whether one failed.
+ */
+export function interruptWrites({ adapters }, writeCount) {
+  let remainingCount = writeCount;
+  const restorers = Object.entries(WRITE_METHODS).flatMap(([adapterName, methodNames]) =>
+    methodNames.map((methodName) => {
+      const adapter = adapters[adapterName];
+      const write = adapter[methodName];
+      adapter[methodName] = (...args) =>
+        remainingCount-- > 0 ? write(...args) : Promise.reject(new Error('ENOSPC'));
+      return () => (adapter[methodName] = write);
+    }),
+  );
+  return () => {
+    restorers.forEach((restore) => restore());
+    return remainingCount < 0;
+  };
+}

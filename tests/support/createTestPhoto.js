@@ -14,19 +14,26 @@ function toGrayLevel(lightness) {
 const isInside = (x, y, rect) =>
   x >= rect.x && x < rect.x + rect.w && y >= rect.y && y < rect.y + rect.h;
 
-/**
- * A small gray JPEG with a flat patch of ink. 8-bit levels put each L* within 0.2 of its target.
- * `label` goes into a comment, to make the bytes unique.
- */
-export function createTestPhoto({ skinL = 70, inkL = 30, label } = {}) {
+function encodePhoto(skinLevel, inkLevel) {
   const data = new Uint8Array(WIDTH * HEIGHT * 4);
-  const [inkLevel, skinLevel] = [inkL, skinL].map(toGrayLevel);
   for (let index = 0; index < WIDTH * HEIGHT; index++) {
     const x = ((index % WIDTH) + 0.5) / WIDTH;
     const y = (Math.floor(index / WIDTH) + 0.5) / HEIGHT;
     data.fill(isInside(x, y, INK_RECT) ? inkLevel : skinLevel, 4 * index, 4 * index + 4);
   }
-  const image = { data, width: WIDTH, height: HEIGHT, comments: label ? [label] : undefined };
-  const bytes = new Uint8Array(jpeg.encode(image, 100).data);
+  return jpeg.encode({ data, width: WIDTH, height: HEIGHT }, 100).data;
+}
+
+const encodedPhotos = new Map();
+
+/**
+ * A small gray JPEG with a flat patch of ink. 8-bit levels put each L* within 0.2 of its target.
+ * `label` follows the image data, to make the bytes unique.
+ */
+export function createTestPhoto({ skinL = 70, inkL = 30, label = '' } = {}) {
+  const levels = [skinL, inkL].map(toGrayLevel);
+  const cacheKey = levels.join();
+  if (!encodedPhotos.has(cacheKey)) encodedPhotos.set(cacheKey, encodePhoto(...levels));
+  const bytes = new Uint8Array(Buffer.concat([encodedPhotos.get(cacheKey), Buffer.from(label)]));
   return { bytes, inkRect: INK_RECT, skinRect: SKIN_RECT };
 }

@@ -18,6 +18,14 @@ export const TATTOO_INPUT = {
 const SKIN_L = 70;
 const BASELINE_CONTRAST = 40;
 const VISIT_GAP_DAYS = 56;
+const ALIGNMENT = {
+  centerX: 0.5,
+  centerY: 0.5,
+  scale: 1,
+  rotationDeg: 0,
+  aspectRatio: 0.75,
+  isRegistered: true,
+};
 
 function createRequestSender(server, token) {
   return async (method, path, body) => {
@@ -28,7 +36,7 @@ function createRequestSender(server, token) {
 }
 
 async function seedSession(server, sendRequest, { tattooId, head }, options) {
-  const { fadePct = 0, status, failureMessage = null, ...fields } = options;
+  const { fadePct = 0, status = 'done', failureMessage = null, ...fields } = options;
   const isBaseline = head.seq === 0;
   const contrast = BASELINE_CONTRAST * (1 - fadePct / 100);
   const { bytes, inkRect, skinRect } = createTestPhoto({ skinL: SKIN_L, inkL: SKIN_L - contrast });
@@ -46,15 +54,19 @@ async function seedSession(server, sendRequest, { tattooId, head }, options) {
   );
   await sendRequest('POST', `/tattoos/${tattooId}/sessions`, entry);
   if (status === 'pending_upload') return entry;
-  await sendRequest('PUT', `/media/${photo.photoKey}`, bytes);
 
+  // The result is stored directly, which is exact and much faster than measuring under Jest.
+  server.rows.photos.find(({ photoKey }) => photoKey === state.photoKey).bytes = bytes;
   const row = server.rows.sessions.find(({ id }) => id === ids.sessionId);
-  if (status === 'failed') {
-    Object.assign(row, { status, failureMessage, inkL: null, skinL: null, contrast: null });
-    Object.assign(row, { fadePct: null, alignment: null });
-  } else if (row.contrast !== null) {
-    // Removes the rounding of 8-bit pixels, so that tests can expect the figures that they seeded.
-    Object.assign(row, { skinL: SKIN_L, inkL: SKIN_L - contrast, contrast, fadePct });
+  Object.assign(row, { status, failureMessage });
+  if (status === 'done' && !state.isHealing) {
+    Object.assign(row, {
+      skinL: SKIN_L,
+      inkL: SKIN_L - contrast,
+      contrast,
+      fadePct,
+      alignment: ALIGNMENT,
+    });
   }
   return entry;
 }
@@ -73,7 +85,7 @@ async function seedTattoo(server, sendRequest, { sessions = [], ...fields }) {
 }
 
 /**
- * Creates an account on a memory server, through its routes. The first of a tattoo's `sessions` is
+ * Creates an account on a memory server. The first of a tattoo's `sessions` is
  * its baseline, and visits default to every 56 days from 2025-01-06. A session may also take
  * `status: 'failed'` with a `failureMessage`, or `status: 'pending_upload'`. A free account with
  * several tattoos is one whose subscription has lapsed.

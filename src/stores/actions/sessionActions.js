@@ -1,6 +1,8 @@
+import { SESSION_STATE_FIELDS } from '../../../domain/ledger';
 import { RuleViolation } from '../../../domain/RuleViolation';
 import { appendOperations, createOperation } from '../../sync/operations';
 import { projectSessions, projectTattoo } from '../../sync/projection';
+import { pickFields } from '../../utils/pickFields';
 import { createNewPhoto, enqueueWithPhoto } from './newPhoto';
 import { queueCapture, queueCorrection, queueVoid } from './sessionEdits';
 
@@ -95,7 +97,7 @@ export async function replaceBaseline(account, { tattooId, capture, treatmentCou
     });
     const corrected = queueCorrection(withCopy, {
       ...createEditIds(account, tattooId, baseline.id),
-      details: { ...DEFAULT_DETAILS, ...capture },
+      details: { ...DEFAULT_DETAILS, ...pickFields(capture, SESSION_STATE_FIELDS) },
       photo,
     });
     return queuePriorTreatmentChange(corrected, createEditIds(account, tattooId), treatmentCount);

@@ -1,7 +1,13 @@
 /** Transitions that queue one change to a tattoo's sessions. */
 
 import { getSessionState, SESSION_STATE_FIELDS } from '../../../domain/ledger';
-import { appendOperations, createOperation, isPending, PHOTO_FIELDS } from '../../sync/operations';
+import {
+  appendOperations,
+  createOperation,
+  isPending,
+  PHOTO_FIELDS,
+  removeOperation,
+} from '../../sync/operations';
 import { projectSessions } from '../../sync/projection';
 import { rebaseOperations } from '../../sync/rebase';
 import { createFallbackCapture } from '../../sync/storage/loadTattooStates';
@@ -41,6 +47,20 @@ export function queueCapture(state, { tattooId, operationId, sessionId, details,
   return attachPhoto(appendOperations(state, operation), photo);
 }
 
+/** A retake supersedes a failed upload, and remembers the photo that a discard would return to. */
+function appendRetake(state, retake, session) {
+  const upload = state.operations.find(({ capture }) => capture?.photoKey === session.photoKey);
+  if (upload && !isPending(upload)) {
+    const { previousPhoto } = upload;
+    return appendOperations(removeOperation(state, upload.id), { ...retake, previousPhoto });
+  }
+  const isUploaded = state.record?.sessions.some(
+    ({ photoKey, status }) => photoKey === session.photoKey && status !== 'pending_upload',
+  );
+  const previousPhoto = upload || isUploaded ? pickFields(session, PHOTO_FIELDS) : undefined;
+  return appendOperations(state, { ...retake, previousPhoto });
+}
+
 /** The session was removed elsewhere during the retake. The photo is kept, as failed. */
 function queueOrphanedRetake(state, { tattooId, operationId, sessionId, details, photo }) {
   const capture = createFallbackCapture(pickSessionFields(details, photo));
@@ -75,14 +95,7 @@ export function queueCorrection(state, correction) {
 
   const operation = createOperation(operationId, 'correctSession', { sessionId, changes });
   if (!photo) return appendOperations(state, { ...operation, expectedPhotoKey: changes.photoKey });
-  // A retake supersedes a failed upload of the photo that it replaces.
-  const operations = state.operations.filter(
-    (other) => isPending(other) || other.capture?.photoKey !== session.photoKey,
-  );
-  const isPreviousPhotoUploaded = session.status !== 'pending_upload';
-  const previousPhoto = isPreviousPhotoUploaded ? pickFields(session, PHOTO_FIELDS) : undefined;
-  const retake = { ...operation, capture: edited, previousPhoto };
-  return attachPhoto(appendOperations({ ...state, operations }, retake), photo);
+  return attachPhoto(appendRetake(state, { ...operation, capture: edited }, session), photo);
 }
 
 /**

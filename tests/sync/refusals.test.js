@@ -1,0 +1,235 @@
+import {
+  createErrorResponse,
+  createScenario,
+  installFakeTimers,
+  interceptRequests,
+  listEntryKinds,
+} from '../support/createTestDevice';
+import { TATTOO_INPUT } from '../support/seedAccount';
+
+installFakeTimers();
+
+function refuseNextRequest(server, pattern) {
+  interceptRequests(server, pattern, () => {
+    server.setInterceptor(null);
+    return createErrorResponse(400, 'invalid_field', 'The server says no.');
+  });
+}
+
+describe('a refused entry', () => {
+  async function createRefusedCapture() {
+    const scenario = await createScenario();
+    const { server, device, tattooId } = scenario;
+    refuseNextRequest(server, /^POST /);
+    return { ...scenario, target: { tattooId, sessionId: await device.saveCapture(tattooId) } };
+  }
+
+  test('fails with the server’s message and keeps its photo over a restart', async () => {
+    const { device, tattooId } = await createRefusedCapture();
+
+    await device.restart();
+
+    expect(device.getTattoo(tattooId)).toMatchObject({
+      syncState: 'failed',
+      rejectedSessions: [{ status: 'failed', failureMessage: 'The server says no.' }],
+    });
+    expect(device.adapters.photoFiles.listStoredUris()).toHaveLength(1);
+  });
+
+  test('is sent again by a retry', async () => {
+    const { device, tattooId, target } = await createRefusedCapture();
+
+    await device.runAction('retryUpload', target);
+
+    expect(device.getTattoo(tattooId).sessions[2]).toMatchObject({
+      id: target.sessionId,
+      status: 'done',
+    });
+  });
+
+  test('frees its photo when discarded, and adds no entry', async () => {
+    const { server, device, target } = await createRefusedCapture();
+
+    await device.runAction('discardUpload', target);
+
+    expect(device.adapters.photoFiles.listStoredUris()).toEqual([]);
+    expect(listEntryKinds(server)).toEqual(['baseline', 'session']);
+  });
+
+  test('takes in the edits queued behind it, while later captures go ahead', async () => {
+    const { server, device, tattooId } = await createScenario();
+    await device.setOnline(false);
+    const sessionId = await device.saveCapture(tattooId);
+    await device.runAction('correctSession', { tattooId, sessionId, changes: { note: 'Edited' } });
+    await device.saveCapture(tattooId, { note: 'Later' });
+    refuseNextRequest(server, /^POST /);
+
+    await device.setOnline(true);
+
+    expect(device.getTattoo(tattooId)).toMatchObject({
+      sessions: [{}, {}, { note: 'Later', status: 'done' }],
+      rejectedSessions: [{ note: 'Edited' }],
+    });
+  });
+
+  test('without a photo is undone with a notice', async () => {
+    const { server, device, tattooId, session } = await createScenario();
+    refuseNextRequest(server, /^POST /);
+
+    await device.runAction('correctSession', {
+      tattooId,
+      sessionId: session.id,
+      changes: { note: 'A' },
+    });
+
+    expect(device.getTattoo(tattooId).sessions[1].note).toBe('');
+    expect(device.listNotices()).toEqual(['Your change wasn’t saved. The server says no.']);
+  });
+});
+
+describe('a refused upload', () => {
+  async function createRefusedUpload(options) {
+    const scenario = await createScenario(options);
+    const { server, device, tattooId } = scenario;
+    refuseNextRequest(server, /^PUT /);
+    return { ...scenario, target: { tattooId, sessionId: await device.saveCapture(tattooId) } };
+  }
+
+  test('marks its session as failed with the server’s message', async () => {
+    const { device, tattooId } = await createRefusedUpload();
+
+    expect(device.getTattoo(tattooId).sessions[2]).toMatchObject({
+      status: 'failed',
+      failureMessage: 'The server says no.',
+      canRetryUpload: true,
+    });
+  });
+
+  test('is sent again by a retry, with no second entry', async () => {
+    const { server, device, target } = await createRefusedUpload();
+
+    await device.runAction('retryUpload', target);
+
+    expect(server.rows.sessions.map(({ status }) => status)).toEqual(['done', 'done', 'done']);
+  });
+
+  test('appends a void when discarded', async () => {
+    const { server, device, target } = await createRefusedUpload();
+
+    await device.runAction('discardUpload', target);
+
+    expect(listEntryKinds(server)).toEqual(['baseline', 'session', 'session', 'void']);
+    expect(device.getState().unsentPhotoCount).toBe(0);
+  });
+
+  test('of a baseline asks for a retake when discarded, and the retake clears it', async () => {
+    const { device, tattooId, target } = await createRefusedUpload({ tattoos: [{}] });
+    await device.runAction('discardUpload', target);
+    expect(device.getTattoo(tattooId).sessions).toMatchObject([
+      { status: 'failed', canRetryUpload: false },
+    ]);
+
+    await device.runAction('correctSession', { ...target, photoUri: device.takePhoto().photoUri });
+
+    expect(device.getTattoo(tattooId)).toMatchObject({
+      syncState: 'synced',
+      sessions: [{ status: 'done' }],
+    });
+  });
+
+  test('of a retake returns to the earlier photo when discarded', async () => {
+    const { server, device, tattooId, session } = await createScenario();
+    const target = { tattooId, sessionId: session.id };
+    refuseNextRequest(server, /^PUT /);
+    await device.runAction('correctSession', { ...target, photoUri: device.takePhoto().photoUri });
+
+    await device.runAction('discardUpload', target);
+
+    expect(device.getTattoo(tattooId).sessions[1]).toMatchObject({
+      photoKey: session.photoKey,
+      status: 'done',
+    });
+  });
+});
+
+describe('a tattoo that the server refuses', () => {
+  test('stays listed with its photo, and a retry after subscribing sends both', async () => {
+    const { server, device } = await createScenario();
+    await device.setOnline(false);
+    const tattooId = await device.runAction('createTattoo', TATTOO_INPUT);
+    await device.saveCapture(tattooId);
+    await device.setOnline(true);
+    expect(device.getTattoo(tattooId)).toMatchObject({
+      failureMessage: 'Subscribe to track more than one tattoo.',
+      rejectedSessions: [{ status: 'failed' }],
+    });
+
+    await device.runAction('purchaseSubscription');
+    await device.runAction('retryTattoo', tattooId);
+
+    expect(server.rows.sessions[2]).toMatchObject({ tattooId, status: 'done' });
+  });
+
+  test('leaves the list with a notice when it has no photo', async () => {
+    const { device } = await createScenario();
+
+    await device.runAction('createTattoo', { ...TATTOO_INPUT, name: 'Swallow' });
+
+    expect(device.getState().tattoos).toHaveLength(1);
+    expect(device.listNotices()).toEqual([
+      '“Swallow” wasn’t saved. Subscribe to track more than one tattoo.',
+    ]);
+  });
+});
+
+describe('a tattoo that was deleted elsewhere', () => {
+  async function createDeletedTattoo() {
+    const scenario = await createScenario();
+    await (await scenario.addDevice()).runAction('deleteTattoo', scenario.tattooId);
+    return scenario;
+  }
+
+  test('leaves the list and frees its downloaded photos', async () => {
+    const { device, addDevice, tattooId, baseline } = await createScenario();
+    await device.runAction('getPhotoUri', baseline.photoKey);
+    await (await addDevice()).runAction('deleteTattoo', tattooId);
+
+    await device.runAction('refresh');
+
+    expect(device.getState().tattoos).toEqual([]);
+    expect(device.adapters.photoFiles.listStoredUris()).toEqual([]);
+  });
+
+  test('returns to hold a capture that was in progress', async () => {
+    const { device, tattooId } = await createDeletedTattoo();
+    await device.runAction('refresh');
+
+    await device.saveCapture(tattooId);
+
+    expect(device.getTattoo(tattooId)).toMatchObject({
+      name: 'Forearm rose',
+      failureMessage: 'This tattoo was deleted on another device.',
+      rejectedSessions: [{ canRetryUpload: true }],
+    });
+  });
+
+  test('is created again by a retry, with the unsent photo as its baseline', async () => {
+    const { device, tattooId } = await createDeletedTattoo();
+    await device.saveCapture(tattooId, { note: 'Unsent' });
+
+    const newId = await device.runAction('retryTattoo', tattooId);
+
+    expect(device.getState().tattoos).toMatchObject([
+      { id: newId, sessions: [{ isBaseline: true, note: 'Unsent', status: 'done' }] },
+    ]);
+  });
+
+  test('leaves the list when its last unsent photo is discarded', async () => {
+    const { device, tattooId } = await createDeletedTattoo();
+    const sessionId = await device.saveCapture(tattooId);
+
+    await device.runAction('discardUpload', { tattooId, sessionId });
+
+    expect(device.getState().tattoos).toEqual([]);
+  });
+});
