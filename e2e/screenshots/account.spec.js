@@ -7,9 +7,13 @@ import {
   grantSubscription,
   lapseSubscription,
 } from '../../server/dev/demo/demoApi.js';
+import { renderTattooPhoto } from '../../server/dev/demo/renderTattooPhoto.js';
 import { fillField, getButton, openSettings, setBillingOutcome } from '../support/account.js';
 import { createAccount, createEmail, getApiUrl, openApp, signIn } from '../support/app.js';
 import { captureScreen } from '../support/captureScreen.js';
+import { capturePhoto } from '../support/captureSteps.js';
+import { openTattoo, signInWithTattoo } from '../support/tattoos.js';
+import { CAMERA_PHOTO } from '../support/writeCameraFile.js';
 
 async function captureState(page, name, text) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -120,6 +124,7 @@ test('paywall', async ({ page, context }) => {
   await captureState(page, 'paywall-nothing-to-restore', 'no active subscription');
 
   const textsByOutcome = {
+    cancel: 'You haven’t been charged',
     pend: 'waiting for approval',
     fail: 'didn’t go through',
     unavailable: 'Your plan hasn’t changed',
@@ -132,4 +137,30 @@ test('paywall', async ({ page, context }) => {
 
   await context.setOffline(true);
   await captureState(page, 'paywall-offline', 'Connect to subscribe');
+});
+
+test('rendering error', async ({ page }) => {
+  await openAccountSettings(page, await createAccount());
+  await page.evaluate(() => {
+    globalThis.fakeBilling.getPriceText = null;
+  });
+  await getButton(page, 'See what Pro adds').click();
+  await captureState(page, 'error-boundary', 'Everything you saved is safe.');
+});
+
+test('signing out with an unsent photo', async ({ page }) => {
+  await signInWithTattoo(page, { fadePcts: [0] });
+  await page.route('**/tattoos/*/sessions', (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.continue(),
+  );
+  await openTattoo(page, 'Peonies');
+  await getButton(page, 'Get my code').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'recovery-code-offer');
+
+  await getButton(page, 'New session').click();
+  await capturePhoto(page, await renderTattooPhoto(CAMERA_PHOTO));
+  await getButton(page, 'Back').click();
+  await openSettings(page);
+  await getButton(page, 'Sign out').click();
+  await captureState(page, 'settings-sign-out-unsent', '1 photo hasn’t uploaded yet');
 });

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { Button } from '../../src/components/Button';
 import { renderApp } from '../support/renderApp';
@@ -65,6 +65,15 @@ describe('signing in', () => {
     const { server, navigation } = await renderWelcome();
     await seedAccount({ server });
     await submitSignIn();
+    await waitForTattooList(navigation);
+  });
+
+  test('submits with the keyboard’s return key', async () => {
+    const { server, navigation } = await renderWelcome();
+    await seedAccount({ server });
+    await pressControl('I have an account', 'radio');
+    await fillFields(CREDENTIALS);
+    await act(async () => fireEvent(screen.getByLabelText('Password'), 'submitEditing'));
     await waitForTattooList(navigation);
   });
 

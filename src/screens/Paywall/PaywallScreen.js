@@ -17,10 +17,10 @@ import { ForecastPreview } from './ForecastPreview';
 import { useCheckout } from './useCheckout';
 
 const HEADLINES = {
-  forecast: 'See when you’ll be done',
+  forecast: 'See your finish date',
   tattoos: 'Track every tattoo',
-  export: 'Show how far you’ve come',
-  report: 'Take your record to the clinic',
+  export: 'Share your progress',
+  report: 'Take it to the clinic',
 };
 
 /** @param {import('@react-navigation/native-stack').NativeStackScreenProps} props */

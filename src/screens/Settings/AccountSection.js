@@ -19,7 +19,7 @@ function getUnsentTitle(unsentPhotoCount) {
   return `${formatCount(unsentPhotoCount, 'photo hasn’t', 'photos haven’t')} uploaded yet`;
 }
 
-/** @param {{user: {hasPassword: boolean, hasRecoveryCode: boolean}}} props */
+/** @param {{user: {email: string, hasPassword: boolean, hasRecoveryCode: boolean}}} props */
 export function AccountSection({ user }) {
   const navigation = useNavigation();
   const { unsentPhotoCount, pendingCount } = useSyncStatus();
@@ -33,7 +33,7 @@ export function AccountSection({ user }) {
   }
 
   return (
-    <Section title="Account">
+    <Section title="Account" description={user.email}>
       <Banner tone="error" message={errorMessage} />
       <RowGroup>
         {user.hasPassword && (

@@ -19,14 +19,14 @@ export function DeleteAccountDialog({ isPro, onConfirm, onClose }) {
       icon={Trash}
       tone="error"
       title="Delete all your data?"
-      message="Your account, tattoos, photos and records are deleted right away. To keep a copy, download your data first."
+      message="Your account, photos and records go right away. Download a copy first if you want one."
       actions={[deleteAction]}
       onClose={onClose}
     >
       {isPro && (
         <Banner
           tone="warning"
-          message="This doesn’t cancel your subscription. Cancel it in your app store to stop being charged."
+          message="Your subscription keeps renewing until you cancel it in your app store."
         />
       )}
       <OptionCard

@@ -18,7 +18,7 @@ export function SettingsScreen() {
   const { user, isPro } = useAccount();
   if (!user) return null;
   return (
-    <Screen header={<TabHeader title="Settings" subtitle={user.email} />}>
+    <Screen header={<TabHeader title="Settings" />}>
       <SubscriptionCard user={user} isPro={isPro} />
       <PreferencesSection />
       <AccountSection user={user} />

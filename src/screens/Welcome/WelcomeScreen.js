@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -44,6 +44,7 @@ export function WelcomeScreen({ navigation }) {
   const { register, signIn } = useActions();
   const [mode, setMode] = useState(signOutReason === 'expired' ? 'signIn' : 'register');
   const isRegistering = mode === 'register';
+  const scrollRef = useRef(null);
 
   const { form, submitForm, isRunning, errorMessage, clearError } = useAccountForm({
     defaultValues: { email: '', password: '', isDisclaimerAccepted: false },
@@ -60,8 +61,14 @@ export function WelcomeScreen({ navigation }) {
     clearError();
   }
 
+  // On a small phone the checkbox and the submit error start below the visible area.
+  function submitFromKeyboard() {
+    scrollRef.current.scrollToEnd();
+    submitForm();
+  }
+
   return (
-    <Screen contentStyle={styles.content}>
+    <Screen scrollRef={scrollRef} contentStyle={styles.content}>
       <WelcomeHero />
       {signOutReason && <Banner {...SIGN_OUT_BANNERS[signOutReason]} />}
       <View style={styles.form}>
@@ -76,7 +83,7 @@ export function WelcomeScreen({ navigation }) {
           control={control}
           name="password"
           label="Password"
-          onSubmitEditing={submitForm}
+          onSubmitEditing={submitFromKeyboard}
         />
         {isRegistering ? (
           <DisclaimerCheckbox control={control} />
