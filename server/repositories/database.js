@@ -3,6 +3,7 @@ import pg from 'pg';
 /** @typedef {import('pg').Pool | import('pg').ClientBase} Queryable */
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 /** Releases the row locks of an instance that vanished without closing its connections. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
@@ -23,6 +24,7 @@ export function createPool({ databaseUrl, size, logger }) {
     max: size,
     types,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });

@@ -56,13 +56,16 @@ export function findUserByIdentity(db, { provider, subject }) {
 }
 
 /**
- * A transaction that locks a user and a tattoo takes the user's lock first.
+ * A transaction that locks a user and a tattoo takes the user's lock first. NO KEY lets the
+ * foreign key check of a tattoo's writer pass, which would otherwise deadlock with a deletion.
  * @param {Queryable} transaction
  * @param {string} userId
  * @returns {Promise<UserRow | undefined>}
  */
 export function lockUser(transaction, userId) {
-  return queryRow(transaction, `SELECT ${COLUMNS} FROM users WHERE id = $1 FOR UPDATE`, [userId]);
+  return queryRow(transaction, `SELECT ${COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`, [
+    userId,
+  ]);
 }
 
 /**

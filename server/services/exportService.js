@@ -62,7 +62,8 @@ export function createExportService({ bulkPool, accountService, tattooService, s
   return {
     /** A failure destroys `output`, so that a partial archive never looks complete. */
     async writeArchive(caller, output) {
-      const archive = archiver('zip', { zlib: { level: 1 } });
+      // JPEG data does not compress. Unlike `store`, level 0 stays readable by streaming unzippers.
+      const archive = archiver('zip', { zlib: { level: 0 } });
       const abortController = new AbortController();
       appendFiles(archive, generateFiles(caller), abortController.signal).catch((error) =>
         archive.destroy(error),

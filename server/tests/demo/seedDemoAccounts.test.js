@@ -11,12 +11,12 @@ import {
 } from '../../dev/demo/demoApi.js';
 import { seedDemoAccounts } from '../../dev/demo/seedDemoAccounts.js';
 import { createEmail, PASSWORD } from '../support/client.js';
-import { useServer } from '../support/servers.js';
+import { setUpServer } from '../support/servers.js';
 
 const BASELINE = { daysAgo: 56, fadePct: 0 };
 
 describe('demo data', () => {
-  const server = useServer();
+  const server = setUpServer();
 
   const createCredentials = (password = DEMO_PASSWORD) => ({
     apiUrl: server.url,

@@ -3,7 +3,7 @@ import { beforeEach, describe, it } from 'node:test';
 
 import { registerClient } from '../support/client.js';
 import { createFakeAnalyzer } from '../support/fakeAnalyzer.js';
-import { useServer } from '../support/servers.js';
+import { setUpServer } from '../support/servers.js';
 import { TattooDriver } from '../support/TattooDriver.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -12,7 +12,7 @@ const NEW_RECTS = { inkRect: { x: 0.1, y: 0.1, w: 0.5, h: 0.5 } };
 describe('analysis jobs', () => {
   const photoAnalyzer = createFakeAnalyzer();
   // With one worker, jobs finish in the order in which they were queued.
-  const server = useServer({ photoAnalyzer, analysis: { concurrency: 1, retryDelaySeconds: 0 } });
+  const server = setUpServer({ photoAnalyzer, analysis: { concurrency: 1, retryDelaySeconds: 0 } });
   let tattoo;
   beforeEach(async () => {
     photoAnalyzer.reset();

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
 
 import { createClient, listSortedStatuses, registerClient } from '../support/client.js';
-import { startInstance, useDatabase } from '../support/servers.js';
+import { startInstance, setUpDatabase } from '../support/servers.js';
 import { createCapture, createTattooFields, TattooDriver } from '../support/TattooDriver.js';
 
 describe('two instances on one database', () => {
-  const database = useDatabase();
+  const database = setUpDatabase();
   let instances;
 
   before(async () => {

@@ -4,7 +4,7 @@ import { afterEach, before, beforeEach, describe, it } from 'node:test';
 import { spawnServer } from '../support/childProcess.js';
 import { assertRefusal, createClient, registerClient } from '../support/client.js';
 import { createFakeAnalyzer } from '../support/fakeAnalyzer.js';
-import { startInstance, useDatabase } from '../support/servers.js';
+import { startInstance, setUpDatabase } from '../support/servers.js';
 import { TattooDriver } from '../support/TattooDriver.js';
 import { startDatabaseProxy } from '../support/tcpProxy.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -12,7 +12,7 @@ import { waitUntil } from '../support/waitUntil.js';
 const analysis = { jobTimeoutSeconds: 1, maintenanceIntervalSeconds: 1, retryDelaySeconds: 0 };
 
 describe('an instance that is killed during an analysis', () => {
-  const database = useDatabase();
+  const database = setUpDatabase();
 
   it('has its sessions measured by the next instance', async () => {
     const { databaseUrl, addResource } = database;
@@ -32,7 +32,7 @@ describe('an instance that is killed during an analysis', () => {
 });
 
 describe('a PostgreSQL restart', () => {
-  const database = useDatabase();
+  const database = setUpDatabase();
   const photoAnalyzer = createFakeAnalyzer();
   let proxy;
   let instance;

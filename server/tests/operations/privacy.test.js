@@ -11,7 +11,7 @@ import {
   signIn,
 } from '../support/client.js';
 import { createFakeAnalyzer } from '../support/fakeAnalyzer.js';
-import { useServer } from '../support/servers.js';
+import { setUpServer } from '../support/servers.js';
 import { TattooDriver } from '../support/TattooDriver.js';
 
 /** Every row of every table as text, by table name. Empty tables are left out. */
@@ -30,7 +30,7 @@ async function dumpTables(server) {
 
 describe('DELETE /me', () => {
   const photoAnalyzer = createFakeAnalyzer();
-  const server = useServer({ photoAnalyzer });
+  const server = setUpServer({ photoAnalyzer });
 
   it('leaves no row about the account in any table', async (context) => {
     const client = await registerSubscriber(server);
@@ -65,7 +65,7 @@ describe('DELETE /me', () => {
 
 describe('secrets', () => {
   const logLines = [];
-  const server = useServer({
+  const server = setUpServer({
     logger: createLogger('trace', { write: (line) => logLines.push(line) }),
   });
 

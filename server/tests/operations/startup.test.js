@@ -7,7 +7,7 @@ import { after, before, describe, it } from 'node:test';
 import { SERVER_DIRECTORY, spawnServer } from '../support/childProcess.js';
 import { assertRefusal, FUTURE_TIME, registerClient, submitReceipt } from '../support/client.js';
 import { createFakeAnalyzer } from '../support/fakeAnalyzer.js';
-import { startInstance, useDatabase } from '../support/servers.js';
+import { startInstance, setUpDatabase } from '../support/servers.js';
 import { TattooDriver } from '../support/TattooDriver.js';
 import { startDatabaseProxy } from '../support/tcpProxy.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -20,7 +20,7 @@ async function assertStartupFailure(scriptPath, environment, messagePattern) {
 }
 
 describe('start-up failures', () => {
-  const database = useDatabase();
+  const database = setUpDatabase();
   let copyDirectory;
 
   before(async () => {
@@ -69,7 +69,7 @@ describe('start-up failures', () => {
 });
 
 describe('the production entry', () => {
-  const database = useDatabase();
+  const database = setUpDatabase();
   let child;
   let client;
 
@@ -104,7 +104,7 @@ describe('the production entry', () => {
 });
 
 describe('a graceful shutdown', () => {
-  const database = useDatabase();
+  const database = setUpDatabase();
 
   it('stores the result of the running analysis', async () => {
     const photoAnalyzer = createFakeAnalyzer();

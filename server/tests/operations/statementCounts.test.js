@@ -4,11 +4,11 @@ import { before, describe, it } from 'node:test';
 import pg from 'pg';
 
 import { registerSubscriber } from '../support/client.js';
-import { useServer } from '../support/servers.js';
+import { setUpServer } from '../support/servers.js';
 import { TattooDriver } from '../support/TattooDriver.js';
 
 describe('SQL statements per read', () => {
-  const server = useServer();
+  const server = setUpServer();
   let tattoo;
 
   before(async () => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
 
 import { registerSubscriber } from '../support/client.js';
-import { useServer } from '../support/servers.js';
+import { setUpServer } from '../support/servers.js';
 import { createCapture, TattooDriver } from '../support/TattooDriver.js';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -20,7 +20,7 @@ for (const [name, timeZone] of [
       process.env.TZ = timeZone;
       process.env.PGOPTIONS = `-c TimeZone=${timeZone}`;
     });
-    const server = useServer();
+    const server = setUpServer();
 
     const createTattoo = async (fields) =>
       TattooDriver.create(await registerSubscriber(server), fields);

@@ -5,7 +5,7 @@ import { before, describe, it } from 'node:test';
 import YAML from 'yaml';
 
 import { assertRefusal, createClient, registerSubscriber } from '../support/client.js';
-import { useServer } from '../support/servers.js';
+import { setUpServer } from '../support/servers.js';
 import { createCapture, TattooDriver } from '../support/TattooDriver.js';
 
 const spec = YAML.parse(readFileSync(new URL('../../openapi.yaml', import.meta.url), 'utf8'));
@@ -21,7 +21,7 @@ const operations = Object.entries(spec.paths).flatMap(([path, { parameters, ...m
 const protectedOperations = operations.filter(({ isPublic }) => !isPublic);
 
 describe('access control for every operation in openapi.yaml', () => {
-  const server = useServer();
+  const server = setUpServer();
   let tattoo;
   let baseline;
   let otherClient;

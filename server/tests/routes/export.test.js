@@ -4,7 +4,7 @@ import { before, describe, it } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { registerClient, registerSubscriber } from '../support/client.js';
-import { useServer } from '../support/servers.js';
+import { setUpServer } from '../support/servers.js';
 import { TattooDriver } from '../support/TattooDriver.js';
 
 const ROSE_DIRECTORY = 'tattoos/001-Mamá-s-rose';
@@ -19,7 +19,7 @@ async function downloadFiles(client) {
 }
 
 describe('/me/export', () => {
-  const server = useServer();
+  const server = setUpServer();
   let tattoo;
   let baseline;
   let files;

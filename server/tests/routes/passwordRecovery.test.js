@@ -10,12 +10,12 @@ import {
   registerClient,
   signIn,
 } from '../support/client.js';
-import { useServer } from '../support/servers.js';
+import { setUpServer } from '../support/servers.js';
 
 const NEW_PASSWORD = 'a different password';
 
 describe('/me/password, /me/recovery-code and /auth/recover', () => {
-  const server = useServer();
+  const server = setUpServer();
   let client;
   beforeEach(async () => {
     client = await registerClient(server);

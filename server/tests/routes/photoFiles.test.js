@@ -9,7 +9,7 @@ import sharp from 'sharp';
 import { renderTattooPhoto } from '../../dev/demo/renderTattooPhoto.js';
 import { assertRefusal, registerClient } from '../support/client.js';
 import { createFlatPhoto } from '../support/flatPhoto.js';
-import { useServer } from '../support/servers.js';
+import { setUpServer } from '../support/servers.js';
 import { TattooDriver } from '../support/TattooDriver.js';
 
 const MAX_BYTE_COUNT = 15 * 1024 * 1024;
@@ -26,7 +26,7 @@ function declareJpegSize(width, height) {
 }
 
 describe('/media file handling', () => {
-  const server = useServer();
+  const server = setUpServer();
   let tattoo;
   beforeEach(async () => {
     tattoo = await TattooDriver.create(await registerClient(server));

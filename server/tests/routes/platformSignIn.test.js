@@ -14,7 +14,7 @@ import {
   registerClient,
   signIn,
 } from '../support/client.js';
-import { useServer } from '../support/servers.js';
+import { setUpServer } from '../support/servers.js';
 
 const { publicKey, privateKey } = await generateKeyPair('RS256');
 const otherKeyPair = await generateKeyPair('RS256');
@@ -39,7 +39,7 @@ describe('/auth/platform', () => {
     apple: ['apple-client'],
     google: ['google-client'],
   });
-  const server = useServer({ identityProviders });
+  const server = setUpServer({ identityProviders });
   let issuer;
 
   function setKeySetPath(providerName, path) {

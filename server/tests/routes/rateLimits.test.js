@@ -11,13 +11,15 @@ import {
   registerClient,
   signIn,
 } from '../support/client.js';
-import { useServer } from '../support/servers.js';
+import { setUpServer } from '../support/servers.js';
 
 const repeatRequest = (count, createRequest) =>
   Promise.all(Array.from({ length: count }, (_, index) => createRequest(index)));
 
 describe('rate limits per account', () => {
-  const server = useServer({ rateLimits: { windowSeconds: 900, perAddress: 1000, perAccount: 2 } });
+  const server = setUpServer({
+    rateLimits: { windowSeconds: 900, perAddress: 1000, perAccount: 2 },
+  });
   let client;
   let email;
   beforeEach(async () => {
@@ -89,7 +91,7 @@ for (const [name, trustedProxyCount, expectedStatuses] of [
 ]) {
   describe(`rate limits per address with ${trustedProxyCount} trusted proxies`, () => {
     const rateLimits = { windowSeconds: 900, perAddress: 2, perAccount: 20 };
-    const server = useServer({ rateLimits, trustedProxyCount });
+    const server = setUpServer({ rateLimits, trustedProxyCount });
 
     it(name, async () => {
       const responses = await repeatRequest(3, (index) =>

@@ -1,11 +1,11 @@
 import { before, describe, it } from 'node:test';
 
 import { assertRefusal, createClient, registerClient } from '../support/client.js';
-import { useServer } from '../support/servers.js';
+import { setUpServer } from '../support/servers.js';
 import { createTattooFields } from '../support/TattooDriver.js';
 
 describe('request validation', () => {
-  const server = useServer();
+  const server = setUpServer();
   let client;
   before(async () => {
     client = await registerClient(server);

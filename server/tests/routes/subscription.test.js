@@ -10,10 +10,10 @@ import {
   registerSubscriber,
   submitReceipt,
 } from '../support/client.js';
-import { useServer } from '../support/servers.js';
+import { setUpServer } from '../support/servers.js';
 
 describe('/me/subscription', () => {
-  const server = useServer({
+  const server = setUpServer({
     receiptVerifiers: new Map([
       ['dev', verifyFakeReceipt],
       ['unreachable', () => Promise.reject(new Error('store timed out'))],

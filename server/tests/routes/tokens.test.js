@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import { registerClient } from '../support/client.js';
-import { useServer } from '../support/servers.js';
+import { setUpServer } from '../support/servers.js';
 
 describe('token expiry', () => {
-  const server = useServer();
+  const server = setUpServer();
 
   const ageToken = ({ user }, interval) =>
     server.queryRows(

@@ -19,7 +19,7 @@ export function startInstance(databaseUrl, overrides) {
 }
 
 /** Gives the enclosing suite an empty database. The result is filled in before its first test. */
-export function useDatabase() {
+export function setUpDatabase() {
   const resources = [];
   const database = {
     queryRows: async (text, values) =>
@@ -39,15 +39,15 @@ export function useDatabase() {
 }
 
 /** Gives the enclosing suite a server on its own database: `{url, databaseUrl, queryRows}`. */
-export function useServer(overrides) {
-  const server = useDatabase();
+export function setUpServer(overrides) {
+  const server = setUpDatabase();
   before(async () => {
     server.url = server.addResource(await startInstance(server.databaseUrl, overrides)).url;
   });
   return server;
 }
 
-function useMemoryServer() {
+function setUpMemoryServer() {
   const server = {};
   before(async () => Object.assign(server, await listenMemoryServer({ port: 0 })));
   after(() => server.close());
@@ -56,6 +56,6 @@ function useMemoryServer() {
 
 /** Defines the same tests for the real server and for the in-memory stand-in. */
 export function describeContract(name, defineTests) {
-  describe(`${name} (real server)`, () => defineTests(useServer()));
-  describe(`${name} (memory server)`, () => defineTests(useMemoryServer()));
+  describe(`${name} (real server)`, () => defineTests(setUpServer()));
+  describe(`${name} (memory server)`, () => defineTests(setUpMemoryServer()));
 }
