@@ -10,15 +10,10 @@ import {
 import { renderTattooPhoto } from '../../server/dev/demo/renderTattooPhoto.js';
 import { fillField, getButton, openSettings, setBillingOutcome } from '../support/account.js';
 import { createAccount, createEmail, getApiUrl, openApp, signIn } from '../support/app.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureState } from '../support/captureScreen.js';
 import { capturePhoto } from '../support/captureSteps.js';
 import { openTattoo, signInWithTattoo } from '../support/tattoos.js';
 import { CAMERA_PHOTO } from '../support/writeCameraFile.js';
-
-async function captureState(page, name, text) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 async function openAccountSettings(page, account) {
   await signIn(page, account);

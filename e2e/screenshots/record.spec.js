@@ -4,7 +4,7 @@ import { expect, test } from '@playwright/test';
 
 import { getButton } from '../support/account.js';
 import { signIn } from '../support/app.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureState } from '../support/captureScreen.js';
 import {
   openComparison,
   openLedger,
@@ -16,11 +16,6 @@ import { chooseOption, openTattoo, signInWithTattoo } from '../support/tattoos.j
 
 const SUBSCRIBER = { email: 'subscriber@example.com' };
 const LONG_NAME = 'Mountains and compass from the road trip';
-
-async function captureState(page, name, text) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 async function captureComparison(page, name) {
   await expect(page.getByRole('img', { name: /^(Before|After),/ }).locator('img')).toHaveCount(2);
@@ -38,9 +33,12 @@ test('before and after', async ({ page }) => {
   await captureComparison(page, 'before-after-side-by-side');
 
   await (await shareFrom(page, 'Export')).saveAs('screenshots/before-after-export.jpg');
+});
 
-  await page.route('**/media/*', (route) => route.abort());
-  await chooseOption(page, /^Session 5,/);
+test('before and after without its photos', async ({ page }) => {
+  await page.route('**/media/**', (route) => route.abort());
+  await signIn(page, SUBSCRIBER);
+  await openComparison(page, 'Forearm peonies');
   await captureState(page, 'before-after-error', 'Couldn’t load a photo');
 });
 

@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
+import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -110,4 +111,10 @@ export async function captureScreen(page, name) {
     await applyVariant(page, VARIANTS[0]);
   }
   await writeContactSheet(screenshots, `${directory}.png`);
+}
+
+/** Captures the screen once `text` is visible on it. */
+export async function captureState(page, name, text) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
 }

@@ -12,21 +12,18 @@ import { NextVisitSheet } from './NextVisitSheet';
 import { Row, RowGroup } from './RowGroup';
 
 function describeVisit({ nextVisitDate, sessions }, today) {
-  const isRecorded = sessions.some(({ visitDate }) => visitDate >= nextVisitDate);
-  if (nextVisitDate === null || isRecorded) {
-    return {
-      isUpcoming: false,
-      title: 'Add your next visit',
-      description: 'Get a reminder to take your photo before the laser.',
-    };
-  }
+  const createPrompt = (description) => ({
+    isUpcoming: false,
+    title: 'Add your next visit',
+    description,
+  });
+  if (nextVisitDate === null) return createPrompt('Get a reminder to take your photo.');
+
   const dayCount = countDaysBetween(today, nextVisitDate);
-  if (dayCount < 0) {
-    return {
-      isUpcoming: false,
-      title: 'Add your next visit',
-      description: `The one on ${formatDate(nextVisitDate, 'MMM d')} has passed.`,
-    };
+  if (dayCount < 0)
+    return createPrompt(`The one on ${formatDate(nextVisitDate, 'MMM d')} has passed.`);
+  if (dayCount === 0 && sessions.some(({ visitDate }) => visitDate === today)) {
+    return createPrompt('You’ve taken the photo for today’s visit.');
   }
   const relativeDay = ['today', 'tomorrow'][dayCount] ?? `in ${dayCount} days`;
   return {

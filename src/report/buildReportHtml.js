@@ -27,6 +27,15 @@ const renderAttribute = ({ label, value }) =>
 const renderNote = (label, text) =>
   text && html`<p class="note"><span class="secondary">${label}:</span> <bdi>${text}</bdi></p>`;
 
+const renderFeaturedPhoto = ({ session, uri }, sessions) =>
+  html`<div class="featured">
+    ${renderPhoto(uri, 'large')}
+    <div class="spread">
+      <strong>${getSessionTitle(session, sessions)}</strong>
+      <span class="secondary">${formatDate(session.visitDate)}</span>
+    </div>
+  </div>`;
+
 function renderSessionHeading(session, sessions) {
   return html`<div class="spread">
     <span>
@@ -94,23 +103,18 @@ export function buildReportHtml({ tattoo, photos, today }) {
     <div class="row section">${listProgressFigures(tattoo, today).map(renderStat)}</div>
     <div class="block section">
       <div class="row">
-        ${photos.featured.map(
-          ({ session, uri }) =>
-            html`<div>${renderPhoto(uri, 'large')}${renderSessionHeading(session, sessions)}</div>`,
-        )}
+        ${photos.featured.map((photo) => renderFeaturedPhoto(photo, sessions))}
+        <div class="attributes">${listTattooFigures(tattoo).map(renderAttribute)}</div>
       </div>
     </div>
     ${renderCurve(tattoo)}
     <div class="block section">
-      <div class="attributes">${listTattooFigures(tattoo).map(renderAttribute)}</div>
-    </div>
-    ${renderSessions(sessions, photos.thumbnails)}
-    <div class="block section">
       <div class="panel">${renderLedgerHead(tattoo)}</div>
-      <p class="secondary small section">
+      <p class="secondary small disclaimer">
         Fade is the drop in contrast between the ink and nearby skin, measured from the patient’s
         own photos. ${DISCLAIMER_TEXT}
       </p>
-    </div>`;
+    </div>
+    ${renderSessions(sessions, photos.thumbnails)}`;
   return `<!doctype html><html lang="en"><head>${head.source}<style>${REPORT_CSS}</style></head><body>${body.source}</body></html>`;
 }

@@ -2,7 +2,7 @@ import { lightColors as colors } from '../theme/colors';
 import { buildFadeCurve } from '../utils/fadeCurve';
 import { html } from './markup';
 
-const SIZE = { width: 680, height: 170 };
+const SIZE = { width: 680, height: 180 };
 
 /**
  * @param {import('../stores/tattooView').TattooView} tattoo

@@ -4,7 +4,7 @@ export const PAGE_MARGIN_PT = 44;
 
 /**
  * Blocks that must not split across pages are `inline-block` as well as `break-inside: avoid`,
- * because WebKit ignores that property inside flex and grid containers and on table rows.
+ * because WebKit's support for that property is partial.
  */
 export const REPORT_CSS = `
 @page { margin: ${PAGE_MARGIN_PT}pt; }
@@ -13,6 +13,8 @@ body {
   color: ${colors.text};
   font: 12.5px/1.45 -apple-system, Roboto, Inter, 'Helvetica Neue', Arial, sans-serif;
   font-variant-numeric: tabular-nums;
+  orphans: 1;
+  widows: 1;
   overflow-wrap: anywhere;
   -webkit-print-color-adjust: exact;
   -webkit-text-size-adjust: none;
@@ -43,14 +45,16 @@ header { padding-bottom: 8px; border-bottom: 2px solid ${colors.accent}; }
 .stat { padding: 10px 12px; border: 1px solid ${colors.cardBorder}; border-radius: 10px; }
 .stat strong { display: block; font-size: 19px; line-height: 1.35; }
 .photo { display: block; border-radius: 8px; background: ${colors.deep}; object-fit: contain; }
-.large { width: 100%; height: 300px; margin-bottom: 6px; }
-.thumbnail { flex: none; width: 66px; height: 88px; }
-.attributes { display: flex; flex-wrap: wrap; row-gap: 8px; }
-.attributes > div { width: 33.3%; padding-right: 12px; }
-.session { padding: 9px 0; border-top: 1px solid ${colors.cardBorder}; }
+.featured { flex: none; width: 240px; }
+.large { width: 100%; height: 320px; margin-bottom: 6px; }
+.thumbnail { flex: none; width: 54px; height: 72px; }
+.attributes { padding-left: 6px; line-height: 1.3; }
+.attributes > div + div { margin-top: 7px; }
+.session { padding: 6px 0; border-top: 1px solid ${colors.cardBorder}; }
 .result { color: ${colors.accentText}; white-space: nowrap; }
 .note { white-space: pre-line; }
 .panel { padding: 12px 14px; border-radius: 10px; background: ${colors.deep}; }
+.disclaimer { margin-top: 8px; }
 code { font: 11.5px Menlo, monospace; }
 svg { display: block; width: 100%; height: auto; }
 `;

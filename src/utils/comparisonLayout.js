@@ -13,7 +13,7 @@
  */
 
 /** View widths, as multiples of the narrowest view that holds the whole ink box. */
-const MAX_VIEW_RATIO = 1.5;
+const MAX_VIEW_RATIO = 1.25;
 const MIN_VIEW_RATIO = 0.9;
 /** In baseline widths. A narrower view would enlarge the photo until it blurs. */
 const MIN_VIEW_WIDTH = 0.4;
@@ -21,7 +21,7 @@ const ZOOM_STEP = 0.99;
 const CLAMP_PASS_COUNT = 12;
 const COVERAGE_TOLERANCE = 1e-4;
 /** The share of the baseline's height that a frame may span, leaving room for misalignment. */
-const USABLE_HEIGHT_RATIO = 0.85;
+const USABLE_HEIGHT_RATIO = 0.8;
 
 const rotatePoint = ({ x, y }, angle) => ({
   x: x * Math.cos(angle) - y * Math.sin(angle),

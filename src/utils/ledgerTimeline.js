@@ -114,12 +114,12 @@ export function buildLedgerTimeline(entries, sessions) {
     const { entry, payload, state, next } = link;
     const session = sessionsById.get(payload?.sessionId);
     const isNamed = session && entry.kind !== 'baseline';
-    const subject = isNamed ? getSessionTitle(session, sessions) : 'Photo';
+    const prefix = isNamed ? `${getSessionTitle(session, sessions)}, taken` : 'Taken';
     return {
       entry,
       title: KIND_TITLES[entry.kind] ?? 'Unknown entry',
       description: state
-        ? `${subject}, taken ${formatDate(state.visitDate)}`
+        ? `${prefix} ${formatDate(state.visitDate)}`
         : 'What this entry recorded can’t be read.',
       status: getStatus(link, session),
       isCurrent: Boolean(session) && !next,

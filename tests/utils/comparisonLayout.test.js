@@ -38,8 +38,8 @@ describe('computeComparisonLayout', () => {
     const { before, after } = computeComparisonLayout(BASELINE, photo, FRAME);
 
     // The landmark is 0.2 baseline widths right of the ink centre: 0.1 photo widths at 30 degrees.
-    expect(toFramePoint(before, [0.7, 0.5])).toEqual([230, 200]);
-    expect(toFramePoint(after, [0.5366, 0.6167])).toEqual([230, 200]);
+    expect(toFramePoint(before, [0.7, 0.5])).toEqual([246, 200]);
+    expect(toFramePoint(after, [0.5366, 0.6167])).toEqual([246, 200]);
   });
 
   it('lines up the ink boxes of a photo that has no alignment', () => {
@@ -51,8 +51,8 @@ describe('computeComparisonLayout', () => {
 
     const { before, after } = computeComparisonLayout(BASELINE, photo, FRAME);
 
-    expect(toFramePoint(before, [0.25, 0.25])).toEqual([50, 67]);
-    expect(toFramePoint(after, [0.2, 0.4])).toEqual([50, 67]);
+    expect(toFramePoint(before, [0.25, 0.25])).toEqual([30, 40]);
+    expect(toFramePoint(after, [0.2, 0.4])).toEqual([30, 40]);
   });
 
   it.each([
@@ -75,13 +75,13 @@ describe('computeComparisonLayout', () => {
   it('limits the enlargement of a tiny tattoo', () => {
     const baseline = { ...BASELINE, inkRect: { x: 0.475, y: 0.475, w: 0.05, h: 0.05 } };
 
-    expect(computeComparisonLayout(baseline, createPhoto(), FRAME).before.width).toBeCloseTo(500);
+    expect(computeComparisonLayout(baseline, createPhoto(), FRAME).before.width).toBeCloseTo(600);
   });
 });
 
 describe('getMaxFrameHeight', () => {
   it('is lower for a landscape baseline, so that the photo still fills the frame', () => {
-    expect(getMaxFrameHeight(BASELINE, 200)).toBe(453);
-    expect(getMaxFrameHeight({ ...BASELINE, aspectRatio: 4 / 3 }, 200)).toBe(255);
+    expect(getMaxFrameHeight(BASELINE, 200)).toBe(427);
+    expect(getMaxFrameHeight({ ...BASELINE, aspectRatio: 4 / 3 }, 200)).toBe(240);
   });
 });

@@ -50,7 +50,7 @@ function WarningSigns() {
             <AppText style={styles.flexible}>{sign}</AppText>
           </View>
         ))}
-        <AppText variant="small" color="textSecondary">
+        <AppText variant="smallStrong">
           If you have trouble breathing, or your face or throat swells, get emergency help.
         </AppText>
       </Card>

@@ -13,7 +13,7 @@ import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { spacing } from '../../theme';
 
 /**
- * Stands where the healing card would be while there is no photo to count from.
+ * Replaces the healing card while there is no photo to count from.
  * @param {{loadStatus: 'loading' | 'ready' | 'error', tattoo?: {id: string, name: string}}} props
  */
 export function TrackerPlaceholder({ loadStatus, tattoo }) {

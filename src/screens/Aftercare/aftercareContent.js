@@ -35,16 +35,16 @@ export const PHASE_CONTENT = {
   },
   settling: {
     icon: Sprout,
-    title: 'Settling and fading',
+    title: 'Settling down',
     period: 'Weeks 3 to 6',
     typicalText:
-      'The surface has closed, though it may look pink or shiny. Your body is still clearing ink.',
+      'The surface has usually closed, though it may look pink or shiny. Your body is still clearing ink.',
     careText: 'Use sunscreen every day. It’s too early to judge this treatment.',
   },
   healed: {
     icon: Sparkles,
     title: 'Usually healed',
-    period: 'From 6 to 8 weeks',
+    period: '6 to 8 weeks on',
     typicalText: 'Skin has usually healed by six to eight weeks. Ink can keep fading for months.',
     careText: 'Keep up the sunscreen, and take your next photo before the laser.',
   },
@@ -56,7 +56,7 @@ export const CARE_RULES = [
   { icon: Hand, title: 'Don’t pick', description: 'Let blisters and scabs be' },
   { icon: WavesLadder, title: 'No soaking', description: 'No pools or saunas for a week' },
   { icon: Shirt, title: 'Avoid rubbing', description: 'Wear loose, soft clothes' },
-  { icon: Sun, title: 'Sunscreen', description: 'SPF 30 or more, throughout' },
+  { icon: Sun, title: 'Block the sun', description: 'Cover up, and use sunscreen throughout' },
 ];
 
 export const WARNING_SIGNS = [

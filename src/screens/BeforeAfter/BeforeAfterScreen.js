@@ -5,19 +5,20 @@ import { useTattoo } from '../../hooks/useTattoo';
 import { Comparison } from './Comparison';
 import { PendingComparison } from './PendingComparison';
 
+const TITLE = 'Before/After';
+
 /** @param {{route: {params: {tattooId: string, sessionId?: string}}}} props */
 export function BeforeAfterScreen({ route }) {
   const { tattooId, sessionId } = route.params;
   const tattoo = useTattoo(tattooId);
   if (!tattoo) return <RemovedItemScreen itemName="tattoo" />;
 
-  const header = <StackHeader title="Before and after" />;
   if (tattoo.sessions.length < 2) {
     return (
-      <Screen header={header}>
+      <Screen header={<StackHeader title={TITLE} />}>
         <PendingComparison tattoo={tattoo} />
       </Screen>
     );
   }
-  return <Comparison sessions={tattoo.sessions} initialSessionId={sessionId} header={header} />;
+  return <Comparison sessions={tattoo.sessions} initialSessionId={sessionId} title={TITLE} />;
 }

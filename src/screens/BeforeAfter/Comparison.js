@@ -3,13 +3,15 @@ import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import SquareSplitHorizontal from 'lucide-react-native/icons/square-split-horizontal';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { findLatestMeasuredSession } from '../../../domain/progress';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAccount } from '../../hooks/useAccount';
 import { layout, spacing } from '../../theme';
@@ -21,6 +23,8 @@ import { SessionStrip } from './SessionStrip';
 import { useImageExport } from './useImageExport';
 import { usePhotoPair } from './usePhotoPair';
 
+/** In a shorter window, Export moves to the header so that the thumbnails stay in view. */
+const MIN_FOOTER_WINDOW_HEIGHT = 720;
 const MODE_OPTIONS = [
   { value: 'divider', label: 'Slider', icon: SquareSplitHorizontal },
   { value: 'sideBySide', label: 'Side by side', icon: Columns2 },
@@ -38,9 +42,9 @@ function resolveSession(sessions, sessionId) {
 
 /**
  * @param {{sessions: import('../../stores/tattooView').SessionView[], initialSessionId?: string,
- *   header: import('react').ReactNode}} props `sessions` has the baseline and at least one more.
+ *   title: string}} props `sessions` has the baseline and at least one more.
  */
-export function Comparison({ sessions, initialSessionId, header }) {
+export function Comparison({ sessions, initialSessionId, title }) {
   const { isPro } = useAccount();
   const [mode, setMode] = useState('divider');
   const [sessionId, setSessionId] = useState(() => resolveSession(sessions, initialSessionId).id);
@@ -49,22 +53,25 @@ export function Comparison({ sessions, initialSessionId, header }) {
   const { exportImage, isRunning, captureRequest } = useImageExport(pair);
   const { fadeText, spanText } = describeComparison(sessions, session);
 
-  const exportButton = (
-    <Button
-      label="Export"
-      icon={isPro ? Share : Lock}
-      isLoading={isRunning}
-      onPress={exportImage}
-    />
+  const hasFooter = useWindowDimensions().height >= MIN_FOOTER_WINDOW_HEIGHT;
+  const exportProps = { label: 'Export', icon: isPro ? Share : Lock, onPress: exportImage };
+  const headerAction = !hasFooter && (
+    <IconButton {...exportProps} variant="accent" isDisabled={isRunning} />
   );
   return (
     <>
       {captureRequest && <ExportCard {...{ pair, fadeText, spanText }} {...captureRequest} />}
-      <Screen header={header} footer={exportButton} contentStyle={styles.content}>
+      <Screen
+        header={<StackHeader title={title} action={headerAction} />}
+        footer={hasFooter && <Button {...exportProps} isLoading={isRunning} />}
+        contentStyle={styles.content}
+      >
         <View style={styles.inset}>
           <SegmentedControl label="View" value={mode} onChange={setMode} options={MODE_OPTIONS} />
         </View>
-        <ComparisonStage pair={pair} isSideBySide={mode === 'sideBySide'} />
+        <View style={styles.stage}>
+          <ComparisonStage pair={pair} isSideBySide={mode === 'sideBySide'} />
+        </View>
         <View style={[styles.inset, styles.summary]}>
           {fadeText ? (
             <AppText variant="h2">{`${fadeText} faded`}</AppText>
@@ -91,9 +98,9 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: 0,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
   },
   inset: { paddingHorizontal: layout.gutter },
+  stage: { flexGrow: 1, justifyContent: 'center' },
   summary: {
     minHeight: 28,
     flexDirection: 'row',

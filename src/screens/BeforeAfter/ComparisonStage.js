@@ -11,8 +11,8 @@ import { PhotoPane } from './PhotoPane';
 
 const PANE_GAP = 2;
 /** The header, mode switch, summary, thumbnails and footer at the default text size. */
-const CONTROLS_HEIGHT = 410;
-const MIN_STAGE_HEIGHT = 280;
+const CONTROLS_HEIGHT = 400;
+const MIN_STAGE_HEIGHT = 290;
 
 function useFrame(baseline, isSideBySide) {
   const window = useWindowDimensions();
@@ -22,6 +22,13 @@ function useFrame(baseline, isSideBySide) {
   return { width, height: Math.min(freeHeight, getMaxFrameHeight(baseline, width)) };
 }
 
+/** Falls back to the thumbnail while the full photo is loading or can't be downloaded. */
+function useBestPhotoFile(photoKey) {
+  const full = usePhotoUri(photoKey, 'full');
+  const thumbnail = usePhotoUri(photoKey, 'thumbnail');
+  return !full.uri && thumbnail.uri ? thumbnail : full;
+}
+
 /**
  * The two photos, lined up and edge to edge.
  * @param {{pair: import('./usePhotoPair').PhotoPair, isSideBySide: boolean}} props
@@ -29,8 +36,8 @@ function useFrame(baseline, isSideBySide) {
 export function ComparisonStage({ pair, isSideBySide }) {
   const frame = useFrame(pair.before, isSideBySide);
   const files = {
-    before: usePhotoUri(pair.before.photoKey, 'full'),
-    after: usePhotoUri(pair.after.photoKey, 'full'),
+    before: useBestPhotoFile(pair.before.photoKey),
+    after: useBestPhotoFile(pair.after.photoKey),
   };
 
   const failedFiles = Object.values(files).filter(({ status }) => status === 'error');

@@ -33,6 +33,7 @@ export function ExportCard({ pair, uris, fadeText, spanText, onCapture, onError 
   const [displayedSides, setDisplayedSides] = useState({});
   const isReady = SIDES.every((side) => displayedSides[side]);
   const layouts = computeComparisonLayout(pair.before, pair.after, FRAME);
+  const unmeasuredText = pair.after.isHealing ? 'Still healing' : 'My progress';
 
   const captureCard = useEffectEvent(() =>
     captureRef(cardRef, CAPTURE_OPTIONS).then(onCapture, onError),
@@ -68,7 +69,7 @@ export function ExportCard({ pair, uris, fadeText, spanText, onCapture, onError 
         <View style={styles.footer}>
           <FixedText style={styles.headline}>
             {fadeText && <Text style={styles.figure}>{`${fadeText} `}</Text>}
-            {fadeText ? 'faded' : 'My progress'}
+            {fadeText ? 'faded' : unmeasuredText}
           </FixedText>
           <View style={styles.details}>
             <FixedText style={styles.span}>{spanText}</FixedText>

@@ -22,7 +22,12 @@ export function PhotoPane({ side, photo, uri, photoLayout, frame }) {
   return (
     <View accessible role="img" aria-label={`${title}, ${dateText}`} style={[styles.pane, frame]}>
       {uri ? (
-        <AlignedImage key={uri} source={uri} photoLayout={photoLayout} onLoad={photo.onLoad} />
+        <AlignedImage
+          key={photo.photoKey}
+          source={uri}
+          photoLayout={photoLayout}
+          onLoad={photo.onLoad}
+        />
       ) : (
         <Skeleton style={styles.skeleton} />
       )}
