@@ -5,6 +5,8 @@ import { fillField, getButton } from '../support/account.js';
 import { reachDetails } from '../support/captureSteps.js';
 import { chooseOption, openTattoo, signInWithTattoo } from '../support/tattoos.js';
 
+test.use({ permissions: ['camera'] });
+
 test('changing the goal to a cover-up lowers the sessions remaining', async ({ page }) => {
   await signInWithTattoo(page, { fadePcts: [0, 38] });
   await openTattoo(page, 'Peonies');

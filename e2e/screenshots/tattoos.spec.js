@@ -18,6 +18,8 @@ async function captureState(page, name, text) {
 
 const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
+test.use({ permissions: ['camera'] });
+
 test('tattoo list', async ({ page }) => {
   await signIn(page, SUBSCRIBER);
   await captureState(page, 'tattoo-list', 'Forearm peonies');
@@ -62,6 +64,8 @@ test('detail of a long series', async ({ page }) => {
   await scrollToTop(page.getByRole('heading', { name: 'Forecast' }));
   await captureScreen(page, 'tattoo-detail-forecast');
   await scrollToTop(page.getByRole('heading', { name: 'Cost' }));
+  await captureScreen(page, 'tattoo-detail-cost');
+  await scrollToTop(page.getByRole('heading', { name: 'Sessions' }));
   await captureScreen(page, 'tattoo-detail-sessions');
 });
 

@@ -46,6 +46,19 @@ describe('progress', () => {
   });
 });
 
+test('downloads the full baseline for a later offline capture', async () => {
+  const { server, account } = await renderTattooDetail({ sessions: STEADY_SESSIONS });
+  const path = `/media/${account.tattoos[0].sessions[0].photoKey}`;
+  await waitFor(() =>
+    expect(
+      server.requests.filter(
+        (request) =>
+          request.method === 'GET' && request.path === path && request.size !== 'thumbnail',
+      ),
+    ).toHaveLength(1),
+  );
+});
+
 describe('cost', () => {
   const createSessions = (firstCurrency) => [
     {},

@@ -1,8 +1,7 @@
-import { reachDetails, renderCapture } from '../support/renderCapture';
-
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, interceptRequests } from '../support/createTestDevice';
+import { reachDetails, renderCapture } from '../support/renderCapture';
 import { expectText, pressControl } from '../support/userActions';
 
 /** Ends on the detail screen, offline, with one photo in the queue. */

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { renderApp } from '../support/renderApp';
 import { expectText, fillFields, pressControl } from '../support/userActions';
@@ -50,6 +51,16 @@ describe('a new tattoo', () => {
     await chooseOption('Head or neck');
     expect(screen.getByText(/^Choose your skin type to see/)).toBeOnTheScreen();
     expect(screen.queryByText(/^Score/)).toBeNull();
+  });
+
+  test('hides the estimate while the keyboard is open', async () => {
+    await renderNewForm();
+    await fillRequiredFields();
+    const endCoordinates = { screenX: 0, screenY: 300, width: 320, height: 268 };
+    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+    expect(screen.queryByText('Score 11')).toBeNull();
+    await act(async () => DeviceEventEmitter.emit('keyboardDidHide'));
+    expect(screen.getByText('Score 11')).toBeOnTheScreen();
   });
 
   test('names each missing field on submit', async () => {

@@ -29,9 +29,9 @@ export function CostSection({ tattoo }) {
           />
           {estimate && (
             <Figure
-              label="Likely still to pay"
+              label="Still to pay"
               value={formatMoney(estimate.total)}
-              explanation={`${tattoo.forecast.remaining} more at about ${formatMoney(estimate.perTreatment)}`}
+              explanation={`Likely ${tattoo.forecast.remaining} more at ${formatMoney(estimate.perTreatment)}`}
             />
           )}
         </TileGrid>

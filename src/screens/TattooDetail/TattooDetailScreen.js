@@ -14,6 +14,7 @@ import { Row, RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { useTattoo } from '../../hooks/useTattoo';
 import { showToast } from '../../stores/toastStore';
 import { layout, spacing } from '../../theme';
@@ -30,6 +31,8 @@ export function TattooDetailScreen({ navigation, route }) {
   const { tattooId } = route.params;
   const tattoo = useTattoo(tattooId);
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+  // Downloads the baseline now, so that the capture overlay works later without a connection.
+  usePhotoUri(tattoo?.canAddSession ? tattoo.sessions[0]?.photoKey : null, 'full');
 
   // Leaving after the render without the tattoo lets the dialog's Modal unmount first.
   const isDeleted = isDeleteDialogOpen && !tattoo;

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { computeKirbyDesaiScore, getSessionRange } from '../../../domain/kirbyDesai';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { spacing } from '../../theme';
 import { formatRange } from '../../utils/text';
 
@@ -13,6 +14,9 @@ import { formatRange } from '../../utils/text';
  */
 export function EstimateSummary({ control }) {
   const values = useWatch({ control });
+  // On a small phone with large text, the name field needs the room while it is being typed in.
+  if (useIsKeyboardVisible()) return null;
+
   const missingChoices = [
     values.location === null && 'a location',
     values.skinType === null && 'your skin type',
