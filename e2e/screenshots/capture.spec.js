@@ -4,13 +4,20 @@ import sharp from 'sharp';
 import { renderTattooPhoto } from '../../server/dev/demo/renderTattooPhoto.js';
 import { fillField, getButton } from '../support/account.js';
 import { captureScreen } from '../support/captureScreen.js';
-import { chooseGalleryPhoto, placeBox, reachDetails } from '../support/captureSteps.js';
+import {
+  chooseGalleryPhoto,
+  placeBox,
+  pressShutter,
+  reachDetails,
+} from '../support/captureSteps.js';
 import { openTattoo, signInWithTattoo } from '../support/tattoos.js';
 import { CAMERA_PHOTO } from '../support/writeCameraFile.js';
 
 async function openCapture(page, fadePcts) {
   const { design, skinType } = CAMERA_PHOTO;
   await signInWithTattoo(page, { design, skinType, fadePcts });
+  // Only the browser mirrors the preview of a camera that does not say which way it faces.
+  await page.addStyleTag({ content: 'video { transform: none !important }' });
   await openTattoo(page, 'Peonies');
   await getButton(page, /^(New session|Take first photo)$/).click();
 }
@@ -50,7 +57,7 @@ test.describe('with the camera allowed', () => {
     await expect(getButton(page, 'Take photo')).toBeEnabled();
     await captureScreen(page, 'capture-session');
 
-    await getButton(page, 'Take photo').click();
+    await pressShutter(page);
     await expect(getButton(page, 'Continue')).toBeVisible();
     await captureScreen(page, 'capture-boxes');
 
@@ -64,7 +71,7 @@ test.describe('with the camera allowed', () => {
 
   test('capture: countdown and unsaved photo', async ({ page }) => {
     await openCapture(page, [0]);
-    await getButton(page, 'Take photo').click();
+    await pressShutter(page);
     await expect(getButton(page, 'Continue')).toBeVisible();
     await getButton(page, /^Back$/).click();
     await getButton(page, 'Close').click();
@@ -73,7 +80,7 @@ test.describe('with the camera allowed', () => {
     await getButton(page, 'Keep editing').click();
     await getButton(page, 'Self-timer').click();
     await getButton(page, 'Self-timer').click();
-    await getButton(page, 'Take photo').click();
+    await pressShutter(page);
     await captureScreen(page, 'capture-countdown');
 
     await page.reload();

@@ -10,6 +10,12 @@ export async function chooseGalleryPhoto(page, bytes) {
   await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: bytes });
 }
 
+/** In a browser the camera reports that it is ready before its first frame. */
+export async function pressShutter(page) {
+  await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+  await getButton(page, 'Take photo').click();
+}
+
 async function dragPointer(page, from, to) {
   await page.mouse.move(from.x, from.y);
   await page.mouse.down();
@@ -21,7 +27,7 @@ async function dragPointer(page, from, to) {
 
 /** Moves a box by its middle to the top left of `rect`, and then drags its opposite handle. */
 export async function placeBox(page, rectName, rect) {
-  const photo = await page.getByTestId('box-photo').boundingBox();
+  const photo = await page.getByTestId('frame').boundingBox();
   const toPoint = (x, y) => ({ x: photo.x + x * photo.width, y: photo.y + y * photo.height });
   const boxLocator = page.getByLabel(BOX_LABELS[rectName]);
   const box = await boxLocator.boundingBox();
@@ -46,7 +52,7 @@ export async function placeBox(page, rectName, rect) {
  */
 export async function reachDetails(page, photo) {
   if (photo) await chooseGalleryPhoto(page, photo.bytes);
-  else await getButton(page, 'Take photo').click();
+  else await pressShutter(page);
   await expect(getButton(page, 'Continue')).toBeVisible();
   if (photo) {
     await placeBox(page, 'inkRect', photo.inkRect);

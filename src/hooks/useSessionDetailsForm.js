@@ -1,4 +1,5 @@
 import { useLocales } from 'expo-localization';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { createFormResolver } from '../utils/createFormResolver';
@@ -11,6 +12,7 @@ const FALLBACK_CURRENCY = 'USD';
  * @typedef {object} SessionDetailsForm
  * @property {import('react-hook-form').UseFormReturn} form
  * @property {import('../utils/sessionDetails').DetailsContext} context
+ * @property {import('react').RefObject<import('react-native').ScrollView>} scrollRef
  * @property {(onValid: (details: object) => void) => Promise<void>} submitDetails
  */
 
@@ -32,7 +34,14 @@ export function useSessionDetailsForm({ sessions, session }) {
     defaultValues: getInitialValues(context),
     resolver: createFormResolver((values) => validateDetailsValues(values, context)),
   });
+  const scrollRef = useRef(null);
+
+  // A text field with an error takes the focus. These two, at the top of the form, cannot.
+  function revealErrors({ visitDate, isHealing }) {
+    if (visitDate || isHealing) scrollRef.current?.scrollTo({ y: 0 });
+  }
+
   const submitDetails = (onValid) =>
-    form.handleSubmit((values) => onValid(toSessionDetails(values, context)))();
-  return { form, context, submitDetails };
+    form.handleSubmit((values) => onValid(toSessionDetails(values, context)), revealErrors)();
+  return { form, context, scrollRef, submitDetails };
 }

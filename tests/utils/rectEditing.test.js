@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { validateRects } from '../../domain/validation';
 import { dragRect, findDragTarget, roundRect } from '../../src/utils/rectEditing';

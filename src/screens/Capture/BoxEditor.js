@@ -49,7 +49,7 @@ export function BoxEditor({ uri, size, rects, onChange, onLoad }) {
   return (
     <GestureDetector gesture={panGesture}>
       <View collapsable={false} style={styles.touchArea}>
-        <View testID="box-photo" style={styles.photoArea}>
+        <View style={styles.photoArea}>
           <Image source={uri} cachePolicy="memory" onLoad={onLoad} style={styles.photo} />
           {Object.entries(rects).map(([rectName, rect]) => (
             <EditableBox key={rectName} {...{ rectName, rect, liveRects }} onChange={commitRect} />
@@ -62,6 +62,11 @@ export function BoxEditor({ uri, size, rects, onChange, onLoad }) {
 
 const styles = StyleSheet.create({
   touchArea: { position: 'absolute', inset: -TOUCH_MARGIN, padding: TOUCH_MARGIN },
-  photoArea: { flex: 1, pointerEvents: 'none' },
-  photo: { flex: 1, borderRadius: radius.control, backgroundColor: photoColors.backdrop },
+  photoArea: { flex: 1 },
+  photo: {
+    flex: 1,
+    borderRadius: radius.control,
+    backgroundColor: photoColors.backdrop,
+    pointerEvents: 'none',
+  },
 });

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { validateRects } from '../../../domain/validation';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -15,13 +14,14 @@ import { StateMessage } from '../../components/StateMessage';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { usePhotoAspectRatio } from '../../hooks/usePhotoAspectRatio';
 import { useAdapters } from '../../hooks/useServices';
-import { layout, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { BoxEditor, TOUCH_MARGIN } from './BoxEditor';
 import { FittedFrame } from './FittedFrame';
 import { QualitySheet } from './QualitySheet';
+import { StepHint } from './StepHint';
 import { useQualityCheck } from './useQualityCheck';
 
-const HINT = 'Fit the gold box around the ink. Put the white one on bare skin nearby.';
+const HINT = 'Fit the gold box around the ink.\nPut the white one on bare skin nearby.';
 
 /**
  * @typedef {object} BoxesStepProps
@@ -99,17 +99,7 @@ export function BoxesStep(props) {
   return (
     <Screen header={header} footer={footer} isScrollable={false}>
       <FittedFrame aspectRatio={aspectRatio} style={styles.frame} renderContent={renderPhoto} />
-      <View style={styles.message}>
-        <AppText
-          role={rectError ? 'alert' : undefined}
-          aria-live="polite"
-          variant={rectError ? 'smallStrong' : 'small'}
-          color={rectError ? 'error' : 'textSecondary'}
-          isCentered
-        >
-          {rectError ?? HINT}
-        </AppText>
-      </View>
+      <StepHint text={HINT} errorMessage={rectError} style={styles.hint} />
       {problems.length > 0 && (
         <QualitySheet
           {...{ problems, onRetake }}
@@ -124,12 +114,7 @@ export function BoxesStep(props) {
 const styles = StyleSheet.create({
   frame: { margin: TOUCH_MARGIN, marginBottom: spacing.sm },
   // Two lines high, so that the photo keeps its size when an error replaces the hint.
-  message: {
-    minHeight: 48,
-    paddingHorizontal: layout.gutter,
-    paddingBottom: spacing.md,
-    justifyContent: 'center',
-  },
+  hint: { minHeight: 48, paddingBottom: spacing.md },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   submit: { flex: 1 },
 });

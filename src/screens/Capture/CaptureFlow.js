@@ -6,11 +6,13 @@ import { StackHeader } from '../../components/ScreenHeader';
 import { useSessionDetailsForm } from '../../hooks/useSessionDetailsForm';
 import { BoxesStep } from './BoxesStep';
 import { DetailsStep } from './DetailsStep';
+import { DraftDialog } from './DraftDialog';
 import { PhotoStep } from './PhotoStep';
 import { StepBar } from './StepBar';
 import { useBaselineGuide } from './useBaselineGuide';
 import { useCaptureSave } from './useCaptureSave';
 import { useCaptureSteps } from './useCaptureSteps';
+import { useDraftPhoto } from './useDraftPhoto';
 
 const STEPS = ['photo', 'boxes', 'details'];
 const DEFAULT_RECTS = {
@@ -41,10 +43,16 @@ export function CaptureFlow({ tattoo, session }) {
   const { step, setStep, goToPreviousStep } = useCaptureSteps(STEPS);
   const baseline = useBaselineGuide(tattoo.sessions[0]);
   const detailsForm = useSessionDetailsForm({ sessions: tattoo.sessions, session });
-  const [photo, setPhoto] = useState(null);
+  const { photo, setPhoto, draft, dismissDraft, deleteDraft } = useDraftPhoto(tattoo.id);
   const { inkRect, skinRect } = baseline ?? DEFAULT_RECTS;
   const [rects, setRects] = useState({ inkRect, skinRect });
-  const save = useCaptureSave({ tattooId: tattoo.id, session, photoUri: photo?.uri, rects });
+  const save = useCaptureSave({
+    tattooId: tattoo.id,
+    session,
+    photoUri: photo?.uri,
+    rects,
+    onSaved: deleteDraft,
+  });
 
   function acceptPhoto(nextPhoto) {
     const { form, context } = detailsForm;
@@ -88,7 +96,16 @@ export function CaptureFlow({ tattoo, session }) {
         />
       )}
       {step === 'details' && <DetailsStep {...{ header, tattoo, photo, detailsForm, save }} />}
+      {draft && (
+        <DraftDialog
+          uri={draft.uri}
+          onUse={() => acceptPhoto(draft)}
+          onDiscard={deleteDraft}
+          onClose={dismissDraft}
+        />
+      )}
       <DiscardGuard
+        onDiscard={deleteDraft}
         isActive={photo !== null}
         isSavedRef={save.isSavedRef}
         title="Discard this photo?"

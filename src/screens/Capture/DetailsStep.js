@@ -19,7 +19,7 @@ import { InsertSessionDialog, ReplaceBaselineDialog } from './SaveQuestionDialog
  *   save: ReturnType<typeof import('./useCaptureSave').useCaptureSave>}} props
  */
 export function DetailsStep({ header, tattoo, photo, detailsForm, save }) {
-  const { context, submitDetails } = detailsForm;
+  const { context, scrollRef, submitDetails } = detailsForm;
   const [question, setQuestion] = useState(null);
 
   function saveOrAsk(details) {
@@ -47,7 +47,7 @@ export function DetailsStep({ header, tattoo, photo, detailsForm, save }) {
     </>
   );
   return (
-    <Screen header={header} footer={footer} contentStyle={styles.content}>
+    <Screen header={header} footer={footer} scrollRef={scrollRef} contentStyle={styles.content}>
       <View style={styles.summary}>
         <Image source={photo.uri} cachePolicy="memory" style={styles.thumbnail} />
         <TitleBlock title={tattoo.name} description="You can change these details later." />

@@ -17,7 +17,9 @@ export function FittedFrame({ aspectRatio, style, renderContent }) {
       onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}
       style={[styles.bounds, style]}
     >
-      <View style={[styles.frame, size]}>{renderContent(size)}</View>
+      <View testID="frame" style={[styles.frame, size]}>
+        {renderContent(size)}
+      </View>
     </View>
   );
 }

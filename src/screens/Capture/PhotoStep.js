@@ -4,7 +4,6 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { PressableScale } from '../../components/PressableScale';
@@ -13,6 +12,7 @@ import { darkColors, layout, radius, spacing } from '../../theme';
 import { CameraControls } from './CameraControls';
 import { CameraUnavailable } from './CameraUnavailable';
 import { DEFAULT_OVERLAY_PCT, OverlaySlider } from './OverlaySlider';
+import { StepHint } from './StepHint';
 import { useCapturePermissions } from './useCapturePermissions';
 import { usePhotoSource } from './usePhotoSource';
 import { useSelfTimer } from './useSelfTimer';
@@ -88,13 +88,7 @@ export function PhotoStep({ header, hint, overlayUri, lastPhotoUri, onKeepPhoto,
           />
         )}
       </Viewfinder>
-      <View style={styles.message}>
-        {problemBanner ?? (
-          <AppText variant="small" color="textSecondary" isCentered>
-            {hint}
-          </AppText>
-        )}
-      </View>
+      {problem ? <View style={styles.problem}>{problemBanner}</View> : <StepHint text={hint} />}
       {overlayUri && <OverlaySlider opacity={overlayOpacity} />}
       <CameraControls
         {...{ timer, facing, isBusy, onPickPhoto }}
@@ -118,7 +112,7 @@ export function PhotoStep({ header, hint, overlayUri, lastPhotoUri, onKeepPhoto,
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingTop: spacing.sm },
-  message: { paddingHorizontal: layout.gutter },
+  problem: { paddingHorizontal: layout.gutter },
   lastPhoto: {
     width: layout.minTouchTarget,
     height: layout.minTouchTarget,

@@ -1,5 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
-import Scan from 'lucide-react-native/icons/scan';
+import VectorSquare from 'lucide-react-native/icons/vector-square';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
@@ -24,7 +24,7 @@ export function QualitySheet({ problems, onRetake, onKeep, onClose }) {
         {onRetake && <Button icon={Camera} label="Retake photo" onPress={onRetake} />}
         <Button
           variant={onRetake ? 'secondary' : 'primary'}
-          icon={Scan}
+          icon={VectorSquare}
           label="Adjust boxes"
           onPress={onClose}
         />

@@ -10,11 +10,12 @@ import { getChangedFields } from '../../utils/sessionDetails';
 
 /**
  * Saves a capture and leaves the screen. After a failure the screen stays, with its photo.
- * @param {{tattooId: string, session?: object, photoUri?: string, rects: object}} capture
+ * @param {{tattooId: string, session?: object, photoUri?: string, rects: object,
+ *   onSaved?: () => void}} capture
  * @returns {ReturnType<typeof useAsyncTask> & {isSavedRef: import('react').RefObject<boolean>}}
  *   `runTask` takes `{details, adjustment, replacedBaselineTreatmentCount}`, all optional.
  */
-export function useCaptureSave({ tattooId, session, photoUri, rects }) {
+export function useCaptureSave({ tattooId, session, photoUri, rects, onSaved }) {
   const navigation = useNavigation();
   const actions = useActions();
   const applyAdjustment = useCountAdjustment(tattooId);
@@ -40,6 +41,7 @@ export function useCaptureSave({ tattooId, session, photoUri, rects }) {
       showToast(photoUri ? 'Photo saved' : 'Boxes saved');
     }
     isSavedRef.current = true;
+    onSaved?.();
     await applyAdjustment(options.adjustment);
     if (session) navigation.goBack();
     else navigation.popTo('TattooDetail', { tattooId });

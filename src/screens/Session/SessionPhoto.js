@@ -1,4 +1,4 @@
-import Scan from 'lucide-react-native/icons/scan';
+import VectorSquare from 'lucide-react-native/icons/vector-square';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,7 +35,7 @@ export function SessionPhoto({ session }) {
         ))}
       <View style={styles.toggle}>
         <IconButton
-          icon={Scan}
+          icon={VectorSquare}
           variant={areBoxesShown ? 'accent' : 'onPhoto'}
           label={areBoxesShown ? 'Hide boxes' : 'Show boxes'}
           onPress={() => setAreBoxesShown(!areBoxesShown)}

@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Columns from 'lucide-react-native/icons/columns-2';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Scan from 'lucide-react-native/icons/scan';
+import VectorSquare from 'lucide-react-native/icons/vector-square';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -84,7 +84,7 @@ export function SessionScreen({ navigation, route }) {
       {isRecorded && (
         <RowGroup>
           <Row
-            icon={Scan}
+            icon={VectorSquare}
             title="Redraw boxes"
             description="Change where it’s measured"
             onPress={() => navigation.navigate('Capture', { ...target, mode: 'redraw' })}

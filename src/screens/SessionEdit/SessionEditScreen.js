@@ -33,6 +33,7 @@ function SessionEditForm({ tattoo, initialSession }) {
   // Changes are relative to what the form showed, so another phone's edit is not written back.
   const [session] = useState(initialSession);
   const detailsForm = useSessionDetailsForm({ sessions: tattoo.sessions, session });
+  const { form, scrollRef, submitDetails } = detailsForm;
   const isSavedRef = useRef(false);
 
   const save = useAsyncTask(async (details) => {
@@ -53,17 +54,17 @@ function SessionEditForm({ tattoo, initialSession }) {
       <Button
         label="Save changes"
         isLoading={save.isRunning}
-        onPress={() => detailsForm.submitDetails(save.runTask)}
+        onPress={() => submitDetails(save.runTask)}
       />
     </>
   );
   return (
-    <Screen header={<StackHeader title="Edit details" />} footer={footer}>
+    <Screen header={<StackHeader title="Edit details" />} footer={footer} scrollRef={scrollRef}>
       <SessionDetailsFields detailsForm={detailsForm} />
       <AppText variant="small" color="textSecondary">
         Changes are added to the ledger as a correction. The earlier version stays on record.
       </AppText>
-      <DiscardGuard isActive={detailsForm.form.formState.isDirty} isSavedRef={isSavedRef} />
+      <DiscardGuard isActive={form.formState.isDirty} isSavedRef={isSavedRef} />
     </Screen>
   );
 }

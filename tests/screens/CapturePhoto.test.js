@@ -1,0 +1,292 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
+
+import { MeasurementBox } from '../../src/components/MeasurementBox';
+import {
+  getRouteName,
+  pickFromGallery,
+  pressButton,
+  reachDetails,
+  renderCapture,
+} from '../support/renderCapture';
+
+jest.mock('../../src/components/MeasurementBox', () => {
+  const actual = jest.requireActual('../../src/components/MeasurementBox');
+  return { ...actual, MeasurementBox: jest.fn(actual.MeasurementBox) };
+});
+
+const findBoxes = () => screen.findByLabelText('Ink box');
+const layOutFrame = (width, height) =>
+  fireEvent(screen.getByTestId('frame-bounds'), 'layout', {
+    nativeEvent: { layout: { width, height } },
+  });
+
+describe('permissions', () => {
+  it('acceptance check 11: with the camera denied, the settings prompt appears and the gallery pick works', async () => {
+    const { server, adapters } = await renderCapture({ phone: { isCameraGranted: false } });
+    expect(await screen.findByText('Allow camera in settings')).toBeOnTheScreen();
+    await pressButton('Open settings');
+    expect(adapters.openSystemSettings).toHaveBeenCalledTimes(1);
+
+    await pickFromGallery();
+    await pressButton('Continue');
+    await pressButton('Save photo');
+    await waitFor(() => expect(server.rows.sessions[1]?.status).toBe('done'));
+  });
+
+  it('opens the camera on return from the settings', async () => {
+    AppState.addEventListener.mockClear();
+    const { phone } = await renderCapture({ phone: { isCameraGranted: false } });
+    await screen.findByText('Allow camera in settings');
+    phone.isCameraGranted = true;
+    await act(async () => {
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
+    });
+    expect(screen.getByTestId('camera')).toBeOnTheScreen();
+  });
+
+  it('opens the system picker without asking for the photo library', async () => {
+    const { phone } = await renderCapture();
+    await pickFromGallery();
+    await findBoxes();
+    expect(phone.requestGallery).not.toHaveBeenCalled();
+  });
+
+  it('hides the gallery after photo access was denied', async () => {
+    await renderCapture({ phone: { galleryStatus: 'denied' } });
+    await screen.findByTestId('camera');
+    expect(screen.queryByLabelText('Choose from gallery')).toBeNull();
+  });
+});
+
+describe('the camera', () => {
+  it('uses one 3:4 frame for the preview and the file', async () => {
+    const { adapters } = await renderCapture();
+    expect((await screen.findByTestId('camera')).props.ratio).toBe('4:3');
+    layOutFrame(300, 700);
+    expect(screen.getByTestId('frame')).toHaveStyle({
+      width: 300,
+      height: 400,
+    });
+    await pressButton('Take photo');
+    expect(adapters.photoProcessing.convertCameraShot.mock.calls[0][1].aspectRatio).toBe(0.75);
+  });
+
+  it('shows the baseline at 40% until the slider moves', async () => {
+    await renderCapture();
+    const overlay = await screen.findByTestId('baseline-overlay');
+    expect(getAnimatedStyle(overlay).opacity).toBe(0.4);
+    fireEvent(screen.getByLabelText('First photo overlay'), 'valueChange', 75);
+    await waitFor(() => expect(getAnimatedStyle(overlay).opacity).toBe(0.75));
+  });
+
+  it('shows the baseline offline', async () => {
+    const { adapters, openScreen, tattooId } = await renderCapture({ route: () => ['Tabs'] });
+    await waitFor(() => expect(adapters.photoFiles.listStoredUris()).not.toEqual([]));
+    await act(async () => adapters.connectivity.setOnline(false));
+    await openScreen('Capture', { tattooId });
+    expect(await screen.findByTestId('baseline-overlay')).toBeOnTheScreen();
+  });
+
+  it('mirrors the overlay with the front camera’s preview', async () => {
+    await renderCapture();
+    await pressButton('Switch to front camera');
+    expect(screen.getByTestId('camera').props.facing).toBe('front');
+    expect(await screen.findByTestId('baseline-overlay')).toHaveStyle({
+      transform: [{ scaleX: -1 }],
+    });
+  });
+
+  it('counts the self-timer down and then shoots', async () => {
+    const { phone } = await renderCapture();
+    await pressButton('Self-timer: off');
+    await pressButton('Take photo');
+    expect(screen.getByText(/^[123]$/)).toBeOnTheScreen();
+    await findBoxes();
+    expect(phone.takePicture).toHaveBeenCalledTimes(1);
+  });
+
+  it('stops the countdown when the self-timer is canceled', async () => {
+    const { phone } = await renderCapture();
+    await pressButton('Self-timer: off');
+    await pressButton('Self-timer: 3 seconds');
+    await pressButton('Take photo');
+    await pressButton('Cancel timer');
+    expect(screen.queryByText(/^\d+$/)).toBeNull();
+    expect(phone.takePicture).not.toHaveBeenCalled();
+  });
+
+  it('starts again after it failed to mount', async () => {
+    await renderCapture();
+    fireEvent(await screen.findByTestId('camera'), 'mountError', { message: 'In use' });
+    expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
+    await pressButton('Try again');
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  it('says so when a shot fails', async () => {
+    await renderCapture({ phone: { takePicture: () => Promise.reject(new Error('Interrupted')) } });
+    await pressButton('Take photo');
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t take that photo/);
+  });
+
+  it('converts the same shot again after the conversion failed', async () => {
+    const { adapters, phone } = await renderCapture();
+    adapters.photoProcessing.convertCameraShot.mockRejectedValueOnce(new Error('Disk full'));
+    await pressButton('Take photo');
+    await pressButton('Prepare it again');
+    await findBoxes();
+    expect(phone.takePicture).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the gallery', () => {
+  it('prefills the visit date from the photo', async () => {
+    await renderCapture();
+    await pickFromGallery({ DateTimeOriginal: '2025:03:04 23:30:00' });
+    await pressButton('Continue');
+    expect(await screen.findByLabelText('Visit date: Tue, Mar 4, 2025')).toBeOnTheScreen();
+  });
+
+  it('says why a file can’t be used', async () => {
+    const { adapters } = await renderCapture();
+    adapters.photoProcessing.convertPhoto.mockRejectedValueOnce(new Error('Not an image'));
+    await pickFromGallery();
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be opened/);
+  });
+
+  it('refuses a photo that is too small to measure', async () => {
+    const { adapters } = await renderCapture();
+    adapters.photoProcessing.convertPhoto.mockResolvedValueOnce({
+      uri: 'icon.jpg',
+      width: 32,
+      height: 32,
+    });
+    await pickFromGallery();
+    expect(screen.getByRole('alert')).toHaveTextContent(/too small to measure/);
+  });
+});
+
+describe('the boxes', () => {
+  const getBoxText = (label) => screen.getByLabelText(label).props['aria-valuetext'];
+  const applyAction = (label, actionName) =>
+    fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
+
+  async function renderBoxes(options) {
+    const app = await renderCapture(options);
+    await pressButton('Take photo');
+    await findBoxes();
+    await act(async () => layOutFrame(300, 400));
+    return app;
+  }
+
+  it('start at the baseline’s positions', async () => {
+    await renderBoxes();
+    expect(getBoxText('Ink box')).toBe('33% from the left, 38% from the top, 33% wide, 25% tall');
+  });
+
+  it('follow a drag of 30 frames with no render, and render once at its end', async () => {
+    await renderBoxes();
+    const { onBegin, onUpdate, onEnd } = getByGestureTestId('box-drag').handlers;
+    MeasurementBox.mockClear();
+    onBegin({ x: 170, y: 220 });
+    for (let frame = 1; frame <= 30; frame++) {
+      await act(async () => onUpdate({ translationX: 0, translationY: (-frame * 50) / 30 }));
+    }
+    await waitFor(() => expect(getAnimatedStyle(screen.getByLabelText('Ink box')).top).toBe('25%'));
+    expect(MeasurementBox).toHaveBeenCalledTimes(0);
+
+    await act(async () => onEnd({}));
+    expect(MeasurementBox.mock.calls.map(([{ rectName }]) => rectName)).toEqual([
+      'inkRect',
+      'skinRect',
+    ]);
+    expect(getBoxText('Ink box')).toBe('33% from the left, 25% from the top, 33% wide, 25% tall');
+  });
+
+  it('move and resize with screen reader actions', async () => {
+    await renderBoxes();
+    applyAction('Skin box', 'moveLeft');
+    applyAction('Skin box', 'widen');
+    expect(getBoxText('Skin box')).toBe('29% from the left, 75% from the top, 37% wide, 13% tall');
+  });
+
+  it('can’t be kept while they overlap', async () => {
+    await renderBoxes();
+    for (let step = 0; step < 4; step++) applyAction('Skin box', 'moveUp');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Move the boxes apart so they don’t overlap.',
+    );
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  it('save the flipped photo after a flip', async () => {
+    const { server } = await renderBoxes();
+    await pressButton('Flip photo');
+    await pressButton('Continue');
+    await pressButton('Save photo');
+    await waitFor(() => expect(server.rows.photos).toHaveLength(2));
+    expect(Buffer.from(server.rows.photos[1].bytes).toString('latin1')).toContain('cache/2.jpg');
+  });
+});
+
+describe('the on-device check', () => {
+  const BARE_SKIN = { sessions: [], phone: { scene: { skinL: 70, inkL: 70 } } };
+
+  it('offers a retake when the baseline shows no ink', async () => {
+    await renderCapture(BARE_SKIN);
+    await pressButton('Take photo');
+    await pressButton('Continue');
+    expect(await screen.findByText(/too faint/)).toBeOnTheScreen();
+    await pressButton('Retake photo');
+    expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+  });
+
+  it('lets the user keep the photo anyway', async () => {
+    await renderCapture(BARE_SKIN);
+    await pressButton('Take photo');
+    await pressButton('Continue');
+    await pressButton('Keep it anyway');
+    expect(screen.getByLabelText('Step 3 of 3: Details')).toBeOnTheScreen();
+  });
+
+  it('does not block the capture when it fails', async () => {
+    const { adapters } = await renderCapture(BARE_SKIN);
+    adapters.photoProcessing.readPixels.mockRejectedValue(new Error('Out of memory'));
+    await reachDetails();
+    expect(screen.getByLabelText('Step 3 of 3: Details')).toBeOnTheScreen();
+  });
+});
+
+describe('an unsaved photo', () => {
+  it('is still there after going back to the camera', async () => {
+    await renderCapture();
+    await pressButton('Take photo');
+    await pressButton('Back');
+    await pressButton('Keep the last photo');
+    expect(await findBoxes()).toBeOnTheScreen();
+  });
+
+  it('is discarded only after a question', async () => {
+    const { navigation } = await renderCapture();
+    await pressButton('Take photo');
+    await pressButton('Back');
+    await pressButton('Close');
+    expect(getRouteName(navigation)).toBe('Capture');
+    await pressButton('Discard');
+    expect(getRouteName(navigation)).toBe('TattooList');
+  });
+
+  if (Platform.OS === 'android') {
+    it('goes back one step with the back button', async () => {
+      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      await renderCapture();
+      await reachDetails();
+      const [, handleBackPress] = addListener.mock.lastCall;
+      await act(async () => expect(handleBackPress()).toBe(true));
+      expect(screen.getByLabelText('Step 2 of 3: Boxes')).toBeOnTheScreen();
+    });
+  }
+});

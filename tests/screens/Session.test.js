@@ -1,0 +1,136 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { listEntryKinds } from '../support/createTestDevice';
+import {
+  chooseVisitDate,
+  getRouteName,
+  pressButton,
+  renderCapture,
+  typeText,
+} from '../support/renderCapture';
+
+const SESSIONS = [
+  {},
+  { fadePct: 20, note: 'Sore', cost: { amountMinor: 12050, currency: 'USD' } },
+  { isHealing: true },
+  { fadePct: 45.5, treatmentCount: 0 },
+];
+
+const renderSession = (index, sessions = SESSIONS) =>
+  renderCapture({
+    sessions,
+    route: ({ tattooId, sessionIds }) => ['Session', { tattooId, sessionId: sessionIds[index] }],
+  });
+
+describe('Session', () => {
+  it('shows the fade and its change since the previous measured photo', async () => {
+    await renderSession(3);
+    expect(screen.getByLabelText('45.5% faded')).toBeOnTheScreen();
+    expect(screen.getByText('25.5 points lighter since Mar 3, 2025.')).toBeOnTheScreen();
+  });
+
+  it('explains why a healing photo has no figure', async () => {
+    await renderSession(2);
+    expect(screen.getByText(/this photo isn’t measured/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/faded$/)).toBeNull();
+  });
+
+  it('shows the recorded details', async () => {
+    await renderSession(1);
+    expect(screen.getByText('Sore')).toBeOnTheScreen();
+    expect(screen.getByText('$120.50')).toBeOnTheScreen();
+  });
+
+  it('shows the boxes only on request', async () => {
+    await renderSession(1);
+    const queryInkLabel = () => screen.queryByText('Ink', { includeHiddenElements: true });
+    expect(queryInkLabel()).toBeNull();
+    await pressButton('Show boxes');
+    expect(queryInkLabel()).toBeOnTheScreen();
+  });
+
+  it('compares this session with the baseline', async () => {
+    const { navigation, tattooId, sessionIds } = await renderSession(1);
+    await pressButton('Compare with first photo');
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'BeforeAfter',
+      params: { tattooId, sessionId: sessionIds[1] },
+    });
+  });
+
+  it('does not offer to remove the baseline', async () => {
+    await renderSession(0);
+    expect(screen.getByText('Retake photo')).toBeOnTheScreen();
+    expect(screen.queryByText('Remove session')).toBeNull();
+  });
+
+  it('sends a session that failed with its baseline to the baseline’s boxes', async () => {
+    const failure = { status: 'failed', failureMessage: 'Ink too faint to measure' };
+    const { navigation, sessionIds } = await renderSession(1, [failure, failure]);
+    await pressButton(/^Redraw boxes$/);
+    expect(navigation.getCurrentRoute().params).toMatchObject({
+      sessionId: sessionIds[0],
+      mode: 'redraw',
+    });
+  });
+
+  it.each([
+    ['Remove and count 2', ['void', 'correction']],
+    ['Remove and keep 1', ['void']],
+  ])('"%s" appends %j', async (answer, expectedKinds) => {
+    const { server, navigation } = await renderSession(1);
+    await pressButton('Remove session');
+    await pressButton(answer);
+    await waitFor(() => expect(listEntryKinds(server).slice(4)).toEqual(expectedKinds));
+    expect(getRouteName(navigation)).toBe('TattooList');
+  });
+});
+
+describe('SessionEdit', () => {
+  async function renderEdit() {
+    const app = await renderSession(1, SESSIONS.slice(0, 2));
+    await pressButton('Edit details');
+    return app;
+  }
+
+  it('acceptance check 8: editing the note adds a correction, keeps earlier hashes and verifies as intact', async () => {
+    const { server, openScreen, tattooId } = await renderEdit();
+    const listHashes = () => server.rows.entries.map(({ hash }) => hash);
+    const earlierHashes = listHashes();
+    await typeText('Clinic note', 'Healed well');
+    await pressButton('Save changes');
+    await waitFor(() =>
+      expect(listEntryKinds(server)).toEqual(['baseline', 'session', 'correction']),
+    );
+    expect(listHashes().slice(0, 2)).toEqual(earlierHashes);
+    expect(await screen.findByText('Healed well')).toBeOnTheScreen();
+
+    await openScreen('Ledger', { tattooId });
+    expect(await screen.findByLabelText(/^Entry 3, .*Correction/)).toBeOnTheScreen();
+    await pressButton('Verify');
+    expect(await screen.findByText('Intact')).toBeOnTheScreen();
+  });
+
+  it('adds no entry when nothing changed', async () => {
+    const { server, navigation } = await renderEdit();
+    await pressButton('Save changes');
+    expect(getRouteName(navigation)).toBe('Session');
+    expect(listEntryKinds(server)).toEqual(['baseline', 'session']);
+  });
+
+  it('refuses a date before the baseline', async () => {
+    await renderEdit();
+    await chooseVisitDate('2024-12-31');
+    await pressButton('Save changes');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'The visit date can’t be before your first photo.',
+    );
+  });
+
+  it('asks before leaving with unsaved changes', async () => {
+    await renderEdit();
+    await typeText('Clinic note', 'Half a thought');
+    await pressButton('Back');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
