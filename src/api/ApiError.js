@@ -3,16 +3,14 @@ const RETRYABLE_CLIENT_STATUSES = [408, 429];
 /** A request that the API did not acknowledge. */
 export class ApiError extends Error {
   /**
-   * @param {{status?: number | null, code: string, message: string,
-   *   head?: import('../../domain/ledger').LedgerHead}} fields `status` is null when the API did
-   *   not answer; `code` is then `network_error`, `timeout` or `invalid_response`.
+   * @param {{status?: number | null, code: string, message: string}} fields `status` is null when
+   *   the API did not answer; `code` is then `network_error`, `timeout` or `invalid_response`.
    */
-  constructor({ status = null, code, message, head }) {
+  constructor({ status = null, code, message }) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
-    this.head = head;
   }
 }
 

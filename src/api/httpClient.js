@@ -25,7 +25,7 @@ function createResponseError(response, description) {
   const { status } = response;
   const body = parseErrorBody(response);
   if (status >= 400 && typeof body?.message === 'string') {
-    return new ApiError({ status, code: body.code, message: body.message, head: body.head });
+    return new ApiError({ status, code: body.code, message: body.message });
   }
   // A reverse proxy answers these itself, in HTML. Any other foreign answer may be a captive portal.
   if (status === 413) {

@@ -104,7 +104,7 @@ export async function createSyncSimulation(faults) {
   jest.clearAllTimers();
   const server = createMemoryServer();
   server.setAnalysisPaused(true);
-  const account = await seedAccount({ server, isPro: true, tattoos: [{}] });
+  const account = await seedAccount({ server, isPro: true, tattoos: [{ sessions: [{}, {}] }] });
   const devices = [await createTestDevice(server), await createTestDevice(server)];
   for (const device of devices) await device.signIn(account);
 
@@ -138,10 +138,11 @@ export async function createSyncSimulation(faults) {
   async function runAction({ name, choice }, device) {
     const tattoo = pickItem(device.getState().tattoos, choice);
     const session = pickItem(tattoo?.sessions, choice);
-    const runNamedStep =
-      deviceSteps[name] ?? (tattoo && tattooSteps[name]) ?? (session && sessionSteps[name]);
+    // A step that lacks its tattoo or session creates one instead.
+    const runTattooStep = tattooSteps[name] ?? (session ? sessionSteps[name] : tattooSteps.capture);
+    const runNamedStep = deviceSteps[name] ?? (tattoo ? runTattooStep : deviceSteps.createTattoo);
     try {
-      await runNamedStep?.({ device, tattoo, session, choice });
+      await runNamedStep({ device, tattoo, session, choice });
     } catch (error) {
       if (!EXPECTED_ERROR_NAMES.includes(error.name)) throw error;
     }
