@@ -62,7 +62,7 @@ export const CARE_RULES = [
 export const WARNING_SIGNS = [
   'A fever or chills',
   'Pus or other cloudy discharge',
-  'Swelling, redness or pain that keeps growing',
+  'Growing swelling, redness or pain',
   'Skin that’s still open after two weeks',
 ];
 

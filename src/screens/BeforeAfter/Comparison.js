@@ -54,16 +54,18 @@ export function Comparison({ sessions, initialSessionId, title }) {
   const { fadeText, spanText } = describeComparison(sessions, session);
 
   const hasFooter = useWindowDimensions().height >= MIN_FOOTER_WINDOW_HEIGHT;
-  const exportProps = { label: 'Export', icon: isPro ? Share : Lock, onPress: exportImage };
+  const exportProps = { label: 'Export', onPress: exportImage };
   const headerAction = !hasFooter && (
-    <IconButton {...exportProps} variant="accent" isDisabled={isRunning} />
+    <IconButton {...exportProps} icon={Share} variant="accent" isDisabled={isRunning} />
   );
   return (
     <>
       {captureRequest && <ExportCard {...{ pair, fadeText, spanText }} {...captureRequest} />}
       <Screen
         header={<StackHeader title={title} action={headerAction} />}
-        footer={hasFooter && <Button {...exportProps} isLoading={isRunning} />}
+        footer={
+          hasFooter && <Button {...exportProps} icon={isPro ? Share : Lock} isLoading={isRunning} />
+        }
         contentStyle={styles.content}
       >
         <View style={styles.inset}>
