@@ -65,7 +65,7 @@ test('a large sideways photo with a location is stored upright, at 1600 px and w
 }) => {
   const { tattoo } = await signInWithTattoo(page, { fadePcts: [] });
   const photo = await renderBaseline(600);
-  const bytes = await sharp(await sharp(photo.bytes).resize(1500).rotate(270).toBuffer())
+  const bytes = await sharp(await sharp(photo.bytes).rotate(270).resize(2000, 1500).toBuffer())
     .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } })
     .withMetadata({ orientation: 6 })
     .toBuffer();

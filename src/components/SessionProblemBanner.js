@@ -13,12 +13,13 @@ import { Dialog } from './Dialog';
 /**
  * A failed session's message with the ways to fix it. Renders nothing for any other session.
  * @param {{tattoo: import('../stores/tattooView').TattooView,
- *   session: import('../stores/tattooView').SessionView, onDiscarded?: () => void}} props
+ *   session: import('../stores/tattooView').SessionView, onResolved?: () => void}} props `onResolved`
+ *   follows a retry or a discard, after which the session's id may no longer exist.
  */
-export function SessionProblemBanner({ tattoo, session, onDiscarded }) {
+export function SessionProblemBanner({ tattoo, session, onResolved }) {
   if (session?.status !== 'failed') return null;
   if (!session.canRetryUpload) return <MeasurementProblem tattoo={tattoo} session={session} />;
-  return <UploadProblem tattoo={tattoo} session={session} onDiscarded={onDiscarded} />;
+  return <UploadProblem tattoo={tattoo} session={session} onResolved={onResolved} />;
 }
 
 function MeasurementProblem({ tattoo, session }) {
@@ -42,15 +43,18 @@ function MeasurementProblem({ tattoo, session }) {
   );
 }
 
-function UploadProblem({ tattoo, session, onDiscarded }) {
+function UploadProblem({ tattoo, session, onResolved }) {
   const { retryUpload, discardUpload } = useActions();
   const [isConfirming, setIsConfirming] = useState(false);
   const target = { tattooId: tattoo.id, sessionId: session.id };
-  const retry = useAsyncTask(() => retryUpload(target));
+  const retry = useAsyncTask(async () => {
+    await retryUpload(target);
+    onResolved?.();
+  });
   const discard = useAsyncTask(async () => {
     setIsConfirming(false);
     await discardUpload(target);
-    onDiscarded?.();
+    onResolved?.();
   });
   return (
     <Banner

@@ -5,7 +5,7 @@ import { useActions } from './useActions';
  * For the correction that follows a saved insertion or removal. A failure is reported and not
  * thrown, so that the caller never repeats the change that was saved.
  * @param {string} tattooId
- * @returns {(adjustment?: import('../utils/treatmentCounts').CountAdjustment) => Promise<void>}
+ * @returns {(adjustment?: import('../utils/treatmentCounts').CountAdjustment | null) => Promise<void>}
  */
 export function useCountAdjustment(tattooId) {
   const { correctSession } = useActions();

@@ -1,4 +1,3 @@
-import { toCanonicalJson } from '../../domain/ledger';
 import { validateSessionDetails } from '../../domain/validation';
 import { formatAmountInput, parseAmount } from './money';
 import { getDefaultTreatmentCount } from './treatmentCounts';
@@ -90,17 +89,4 @@ export function validateDetailsValues(values, context) {
     today: context.today,
   });
   return { ...errors, price: parsePrice(values, context).errorMessage ?? costError };
-}
-
-/**
- * @param {object} session
- * @param {object} fields
- * @returns {object} The members of `fields` whose values differ from the session's.
- */
-export function getChangedFields(session, fields) {
-  return Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) => toCanonicalJson(value) !== toCanonicalJson(session[name]),
-    ),
-  );
 }

@@ -1,6 +1,6 @@
 /** Import this before anything that imports the app, so that its mocks apply. */
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { decode } from 'jpeg-js';
 
@@ -87,7 +87,8 @@ export async function renderCapture(options = {}) {
 
 /** Starts the app again on the same storage, as after a kill, and opens `[name, params]`. */
 export async function restartApp({ adapters, navigation }, route) {
-  screen.rerender(<App key="restarted" adapters={adapters} navigationRef={navigation} />);
+  screen.unmount();
+  render(<App adapters={adapters} navigationRef={navigation} />);
   await screen.findByRole('heading', { name: /tattoos/i });
   await act(async () => navigation.navigate(...route));
 }

@@ -1,5 +1,5 @@
+import { pickChangedFields } from '../../src/utils/pickChangedFields';
 import {
-  getChangedFields,
   getInitialValues,
   toSessionDetails,
   validateDetailsValues,
@@ -45,7 +45,7 @@ describe('getInitialValues', () => {
   it.each(sessions)('gives values that change nothing in session $id', (session) => {
     const editContext = { ...context, session };
     const details = toSessionDetails(getInitialValues(editContext), editContext);
-    expect(getChangedFields(session, details)).toEqual({});
+    expect(pickChangedFields(session, details)).toEqual({});
   });
 });
 

@@ -15,7 +15,8 @@ export const TOUCH_MARGIN = spacing.xl;
 /**
  * The photo with its two boxes. A drag runs on the UI thread, and React hears of it at its end.
  * @param {{uri: string, size: import('../../utils/photoGeometry').Size,
- *   rects: import('../../utils/rectEditing').Rects, onChange: (rects: object) => void,
+ *   rects: import('../../utils/rectEditing').Rects,
+ *   onChange: import('react').Dispatch<import('react').SetStateAction<object>>,
  *   onLoad: (event: import('expo-image').ImageLoadEventData) => void}} props
  */
 export function BoxEditor({ uri, size, rects, onChange, onLoad }) {
@@ -25,7 +26,8 @@ export function BoxEditor({ uri, size, rects, onChange, onLoad }) {
     liveRects.set(rects);
   }, [liveRects, rects]);
 
-  const commitRect = (rectName, rect) => onChange({ ...rects, [rectName]: roundRect(rect) });
+  const commitRect = (rectName, rect) =>
+    onChange((currentRects) => ({ ...currentRects, [rectName]: roundRect(rect) }));
 
   const panGesture = Gesture.Pan()
     .withTestId('box-drag')

@@ -31,7 +31,7 @@ const HINT = 'Fit the gold box around the ink.\nPut the white one on bare skin n
  * @property {Parameters<typeof useQualityCheck>[1]} baseline
  * @property {string} submitLabel
  * @property {string | null} [errorMessage]
- * @property {(rects: object) => void} onChangeRects
+ * @property {import('react').Dispatch<import('react').SetStateAction<object>>} onChangeRects
  * @property {(photo: object) => void} [onEditPhoto] Absent for a stored photo, as is `onRetake`.
  * @property {() => void} [onRetake]
  * @property {() => void | Promise<void>} onSubmit

@@ -26,7 +26,7 @@ function getTitle(session, baseline) {
 }
 
 function getCameraHint(session, baseline) {
-  if (!baseline) return 'Use soft, even light, and leave some bare skin around the tattoo.';
+  if (!baseline) return 'Use soft, even light.\nLeave some bare skin around the tattoo.';
   if (session?.isBaseline) return 'Treated since? Choose a photo from before, in your gallery.';
   if (baseline.isUnavailable)
     return 'Your first photo can’t load offline. Frame it as you did then.';

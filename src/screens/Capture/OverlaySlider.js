@@ -6,26 +6,22 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { layout, spacing, useTheme } from '../../theme';
 
-export const DEFAULT_OVERLAY_PCT = 40;
-
-/** @param {{opacity: import('react-native-reanimated').SharedValue<number>}} props */
-export function OverlaySlider({ opacity }) {
+/** @param {{opacityPct: number, onChange: (opacityPct: number) => void}} props */
+export function OverlaySlider({ opacityPct, onChange }) {
   const { colors } = useTheme();
-  const [opacityPct, setOpacityPct] = useState(DEFAULT_OVERLAY_PCT);
+  // The native slider owns its position; writing it back during a drag makes the thumb jump.
+  const [initialPct] = useState(opacityPct);
   return (
     <View style={styles.row}>
       <Blend size={20} color={colors.textSecondary} />
       <Slider
         accessibilityLabel="First photo overlay"
-        value={DEFAULT_OVERLAY_PCT}
+        value={initialPct}
         minimumValue={0}
         maximumValue={100}
         step={5}
         tapToSeek
-        onValueChange={(value) => {
-          setOpacityPct(value);
-          opacity.set(value / 100);
-        }}
+        onValueChange={onChange}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.controlBorder}
         thumbTintColor={colors.switchThumb}

@@ -2,7 +2,6 @@ import { CameraView } from 'expo-camera';
 import { Image } from 'expo-image';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -11,12 +10,14 @@ import { Screen, useBottomInset } from '../../components/Screen';
 import { darkColors, layout, radius, spacing } from '../../theme';
 import { CameraControls } from './CameraControls';
 import { CameraUnavailable } from './CameraUnavailable';
-import { DEFAULT_OVERLAY_PCT, OverlaySlider } from './OverlaySlider';
+import { OverlaySlider } from './OverlaySlider';
 import { StepHint } from './StepHint';
 import { useCapturePermissions } from './useCapturePermissions';
 import { usePhotoSource } from './usePhotoSource';
 import { useSelfTimer } from './useSelfTimer';
 import { Viewfinder } from './Viewfinder';
+
+const DEFAULT_OVERLAY_PCT = 40;
 
 /**
  * @param {{header: import('react').ReactNode, hint: string, overlayUri: string | null,
@@ -29,7 +30,7 @@ export function PhotoStep({ header, hint, overlayUri, lastPhotoUri, onKeepPhoto,
   const { cameraStatus, isGalleryDenied } = useCapturePermissions();
   const cameraRef = useRef(null);
   const [{ facing, state }, setCamera] = useState({ facing: 'back', state: 'starting' });
-  const overlayOpacity = useSharedValue(DEFAULT_OVERLAY_PCT / 100);
+  const [overlayPct, setOverlayPct] = useState(DEFAULT_OVERLAY_PCT);
   const { takePhoto, pickPhoto, isBusy, problem } = usePhotoSource(onPhoto);
   const timer = useSelfTimer(() => takePhoto(cameraRef.current, facing));
 
@@ -68,10 +69,11 @@ export function PhotoStep({ header, hint, overlayUri, lastPhotoUri, onKeepPhoto,
     <Screen
       header={header}
       isScrollable={false}
-      contentStyle={[styles.content, { paddingBottom: spacing.md + bottomInset }]}
+      contentStyle={[styles.content, { paddingBottom: spacing.lg + bottomInset }]}
     >
       <Viewfinder
-        {...{ overlayUri, overlayOpacity }}
+        overlayUri={overlayUri}
+        overlayOpacity={overlayPct / 100}
         isMirrored={facing === 'front'}
         remainingSeconds={timer.remainingSeconds}
       >
@@ -89,7 +91,7 @@ export function PhotoStep({ header, hint, overlayUri, lastPhotoUri, onKeepPhoto,
         )}
       </Viewfinder>
       {problem ? <View style={styles.problem}>{problemBanner}</View> : <StepHint text={hint} />}
-      {overlayUri && <OverlaySlider opacity={overlayOpacity} />}
+      {overlayUri && <OverlaySlider opacityPct={overlayPct} onChange={setOverlayPct} />}
       <CameraControls
         {...{ timer, facing, isBusy, onPickPhoto }}
         isReady={state === 'ready'}
@@ -111,7 +113,7 @@ export function PhotoStep({ header, hint, overlayUri, lastPhotoUri, onKeepPhoto,
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingTop: spacing.sm },
+  content: { gap: spacing.md, paddingTop: spacing.sm },
   problem: { paddingHorizontal: layout.gutter },
   lastPhoto: {
     width: layout.minTouchTarget,

@@ -16,8 +16,8 @@ import { useCaptureSave } from './useCaptureSave';
 export function RedrawFlow({ tattoo, session }) {
   const photo = usePhotoUri(session.photoKey, 'full');
   const baseline = useBaselineGuide(session.isBaseline ? undefined : tattoo.sessions[0]);
-  const [editedRects, setEditedRects] = useState(null);
-  const rects = editedRects ?? { inkRect: session.inkRect, skinRect: session.skinRect };
+  const [rects, setRects] = useState({ inkRect: session.inkRect, skinRect: session.skinRect });
+  const isEdited = rects.inkRect !== session.inkRect || rects.skinRect !== session.skinRect;
   const save = useCaptureSave({ tattooId: tattoo.id, session, rects });
   return (
     <>
@@ -26,10 +26,10 @@ export function RedrawFlow({ tattoo, session }) {
         header={<StackHeader title="Redraw boxes" backIcon={X} backLabel="Close" />}
         submitLabel="Save boxes"
         errorMessage={save.errorMessage}
-        onChangeRects={setEditedRects}
+        onChangeRects={setRects}
         onSubmit={save.runTask}
       />
-      <DiscardGuard isActive={editedRects !== null} isSavedRef={save.isSavedRef} />
+      <DiscardGuard isActive={isEdited} isSavedRef={save.isSavedRef} />
     </>
   );
 }

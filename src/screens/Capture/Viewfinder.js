@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
 import { layout, photoColors, radius, spacing } from '../../theme';
@@ -23,18 +22,17 @@ const GUIDE_STYLES = [
 /**
  * The 3:4 frame with the camera preview, `children`, under the baseline or a framing guide.
  * @param {{overlayUri: string | null, isMirrored: boolean, remainingSeconds: number | null,
- *   overlayOpacity: import('react-native-reanimated').SharedValue<number>,
+ *   overlayOpacity: number,
  *   children: import('react').ReactNode}} props
  */
 export function Viewfinder({ overlayUri, overlayOpacity, isMirrored, remainingSeconds, children }) {
-  const opacityStyle = useAnimatedStyle(() => ({ opacity: overlayOpacity.get() }));
   const renderContent = () => (
     <View style={styles.frame}>
       {children}
       {overlayUri ? (
-        <Animated.View
+        <View
           testID="baseline-overlay"
-          style={[styles.layer, isMirrored && styles.mirrored, opacityStyle]}
+          style={[styles.layer, isMirrored && styles.mirrored, { opacity: overlayOpacity }]}
         >
           <Image
             source={overlayUri}
@@ -42,7 +40,7 @@ export function Viewfinder({ overlayUri, overlayOpacity, isMirrored, remainingSe
             cachePolicy="memory"
             style={styles.layer}
           />
-        </Animated.View>
+        </View>
       ) : (
         GUIDE_STYLES.map((style, index) => <View key={index} style={[styles.guide, style]} />)
       )}

@@ -6,7 +6,7 @@ import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useCountAdjustment } from '../../hooks/useCountAdjustment';
 import { useHaptics } from '../../hooks/useHaptics';
 import { showToast } from '../../stores/toastStore';
-import { getChangedFields } from '../../utils/sessionDetails';
+import { pickChangedFields } from '../../utils/pickChangedFields';
 
 /**
  * Saves a capture and leaves the screen. After a failure the screen stays, with its photo.
@@ -22,9 +22,9 @@ export function useCaptureSave({ tattooId, session, photoUri, rects, onSaved }) 
   const { playSuccess } = useHaptics();
   const isSavedRef = useRef(false);
 
-  function writeCapture({ details, replacedBaselineTreatmentCount: treatmentCount }) {
+  function writeCapture({ details = {}, replacedBaselineTreatmentCount: treatmentCount }) {
     if (session) {
-      const changes = { ...getChangedFields(session, details ?? {}), ...rects };
+      const changes = { ...pickChangedFields(session, details), ...rects };
       return actions.correctSession({ tattooId, sessionId: session.id, changes, photoUri });
     }
     const capture = { tattooId, photoUri, ...rects, ...details };
@@ -34,12 +34,9 @@ export function useCaptureSave({ tattooId, session, photoUri, rects, onSaved }) 
 
   const saveTask = useAsyncTask(async (options = {}) => {
     if (isSavedRef.current) return;
-    const hasChanges = photoUri || Object.keys(getChangedFields(session, rects)).length > 0;
-    if (hasChanges) {
-      await writeCapture(options);
-      playSuccess();
-      showToast(photoUri ? 'Photo saved' : 'Boxes saved');
-    }
+    await writeCapture(options);
+    playSuccess();
+    showToast(photoUri ? 'Photo saved' : 'Boxes saved');
     isSavedRef.current = true;
     onSaved?.();
     await applyAdjustment(options.adjustment);

@@ -34,7 +34,6 @@ export function usePhotoSource(onPhoto) {
   const { photoProcessing } = useAdapters();
   const [problem, setProblem] = useState(null);
   const { runTask, isRunning } = useAsyncTask(async (getPhoto, failureProblem) => {
-    setProblem(null);
     await getPhoto().catch(() => setProblem(failureProblem));
   });
 

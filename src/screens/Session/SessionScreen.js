@@ -32,10 +32,10 @@ export function SessionScreen({ navigation, route }) {
   const { removeSession } = useActions();
   const applyAdjustment = useCountAdjustment(tattooId);
   const [isConfirming, setIsConfirming] = useState(false);
-  // Keeps the screen as it was while its own removal closes it.
-  const [tattooBeforeRemoval, setTattooBeforeRemoval] = useState(null);
+  // Keeps the screen as it was while it closes on a session that is gone.
+  const [frozenTattoo, setFrozenTattoo] = useState(null);
   const liveTattoo = useTattoo(tattooId);
-  const tattoo = tattooBeforeRemoval ?? liveTattoo;
+  const tattoo = frozenTattoo ?? liveTattoo;
 
   if (!tattoo) return <RemovedItemScreen itemName="tattoo" />;
   const { sessions, rejectedSessions } = tattoo;
@@ -43,13 +43,18 @@ export function SessionScreen({ navigation, route }) {
   if (!session) return <RemovedItemScreen itemName="session" />;
   const isRecorded = sessions.includes(session);
 
+  function closeScreen() {
+    setFrozenTattoo(tattoo);
+    navigation.goBack();
+  }
+
   async function confirmRemoval(adjustment) {
     setIsConfirming(false);
-    setTattooBeforeRemoval(tattoo);
+    setFrozenTattoo(tattoo);
     try {
       await removeSession(target);
     } catch (error) {
-      setTattooBeforeRemoval(null);
+      setFrozenTattoo(null);
       showToast(getErrorMessage(error), 'error');
       return;
     }
@@ -68,7 +73,7 @@ export function SessionScreen({ navigation, route }) {
   return (
     <Screen header={<StackHeader title={getSessionTitle(session, sessions)} action={editButton} />}>
       <View style={styles.summary}>
-        <SessionProblemBanner tattoo={tattoo} session={session} onDiscarded={navigation.goBack} />
+        <SessionProblemBanner tattoo={tattoo} session={session} onResolved={closeScreen} />
         <SessionPhoto session={session} />
         <SessionResult session={session} sessions={sessions} />
         {isRecorded && !session.isBaseline && (

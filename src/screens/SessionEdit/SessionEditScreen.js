@@ -15,7 +15,7 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { useSessionDetailsForm } from '../../hooks/useSessionDetailsForm';
 import { useTattoo } from '../../hooks/useTattoo';
 import { showToast } from '../../stores/toastStore';
-import { getChangedFields } from '../../utils/sessionDetails';
+import { pickChangedFields } from '../../utils/pickChangedFields';
 
 /** @param {{route: {params: {tattooId: string, sessionId: string}}}} props */
 export function SessionEditScreen({ route }) {
@@ -38,12 +38,10 @@ function SessionEditForm({ tattoo, initialSession }) {
 
   const save = useAsyncTask(async (details) => {
     if (isSavedRef.current) return;
-    const changes = getChangedFields(session, details);
-    if (Object.keys(changes).length > 0) {
-      await correctSession({ tattooId: tattoo.id, sessionId: session.id, changes });
-      playSuccess();
-      showToast('Changes saved');
-    }
+    const changes = pickChangedFields(session, details);
+    await correctSession({ tattooId: tattoo.id, sessionId: session.id, changes });
+    playSuccess();
+    showToast('Details saved');
     isSavedRef.current = true;
     navigation.goBack();
   });
