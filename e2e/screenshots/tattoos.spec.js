@@ -16,9 +16,13 @@ async function captureState(page, name, text) {
   await captureScreen(page, name);
 }
 
-const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
+const scrollToTop = (locator) =>
+  locator.evaluate((element) => {
+    element.style.scrollMarginTop = '12px';
+    element.scrollIntoView();
+  });
 
-test.use({ permissions: ['camera'] });
+test.use({ permissions: ['camera', 'notifications'] });
 
 test('tattoo list', async ({ page }) => {
   await signIn(page, SUBSCRIBER);
@@ -135,7 +139,8 @@ test('an unsent photo, and its tattoo deleted on another device', async ({ page 
 
   await sendRequest(account, 'DELETE', `/tattoos/${tattoo.id}`);
   await page.context().setOffline(false);
-  await captureState(page, 'tattoo-detail-refused', 'This tattoo is only on this phone');
+  await getButton(page, 'Got it').click();
+  await captureState(page, 'tattoo-detail-refused', 'Only on this phone');
   await getButton(page, 'Back').click();
   await captureState(page, 'tattoo-list-refused', 'Couldn’t sync');
 });

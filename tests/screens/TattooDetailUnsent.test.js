@@ -38,9 +38,9 @@ test('a tattoo deleted on another device can be restored with its unsent photo',
   const path = `/tattoos/${tattooId}`;
   await server.handleRequest({ method: 'DELETE', path, token: account.token });
   await setOnline(true);
-  await expectText('This tattoo is only on this phone');
+  await expectText('Only on this phone');
 
-  await pressControl('Try again');
+  await pressControl('Add to my account');
   await waitFor(() => expect(server.rows.sessions).toMatchObject([{ status: 'done' }]));
   await expectText('Your starting point');
 });

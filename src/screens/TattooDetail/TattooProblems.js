@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 
+import { canAddTattoo } from '../../../domain/entitlements';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -9,6 +10,7 @@ import { SessionProblemBanner } from '../../components/SessionProblemBanner';
 import { useAccount } from '../../hooks/useAccount';
 import { useActions } from '../../hooks/useActions';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
+import { useTattooList } from '../../hooks/useTattooList';
 import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { getSessionTitle } from '../../utils/sessionLabels';
@@ -50,6 +52,8 @@ function RefusedTattooBanner({ tattoo }) {
   const navigation = useNavigation();
   const { retryTattoo } = useActions();
   const { isPro } = useAccount();
+  const otherTattoos = useTattooList().tattoos.filter(({ id }) => id !== tattoo.id);
+  const isOverFreeLimit = !canAddTattoo({ isPro, tattooCount: otherTattoos.length });
   const retry = useAsyncTask(async () => {
     // A tattoo that was deleted on another device is sent again under a new id.
     navigation.setParams({ tattooId: await retryTattoo(tattoo.id) });
@@ -57,17 +61,17 @@ function RefusedTattooBanner({ tattoo }) {
   return (
     <Banner
       tone="error"
-      title="This tattoo is only on this phone"
+      title="Only on this phone"
       message={retry.errorMessage ?? tattoo.failureMessage}
     >
       <Button
         variant="secondary"
         isCompact
-        label="Try again"
+        label="Add to my account"
         isLoading={retry.isRunning}
         onPress={retry.runTask}
       />
-      {!isPro && (
+      {isOverFreeLimit && (
         <Button
           variant="secondary"
           isCompact

@@ -20,9 +20,10 @@ import { useTattoo } from '../../hooks/useTattoo';
 import { showToast } from '../../stores/toastStore';
 import { spacing } from '../../theme';
 import { createFormResolver } from '../../utils/createFormResolver';
+import { pickChangedFields } from '../../utils/pickChangedFields';
 import { AttributePicker } from './AttributePicker';
 import { EstimateSummary } from './EstimateSummary';
-import { getChangedValues, getInitialValues } from './formValues';
+import { getInitialValues } from './formValues';
 import { PlanFields } from './PlanFields';
 
 const QUESTIONS = [
@@ -67,7 +68,8 @@ function TattooForm({ tattoo, navigation }) {
   }
 
   async function saveChanges(fields) {
-    const changes = getChangedValues(initialValues, fields);
+    // Comparing with the initial values keeps what another device has changed since.
+    const changes = pickChangedFields(initialValues, fields);
     if (Object.keys(changes).length > 0) {
       await updateTattoo(tattoo.id, changes);
       showToast('Changes saved');

@@ -20,15 +20,3 @@ export function getInitialValues(tattoo) {
     ...TATTOO_DEFAULTS,
   };
 }
-
-/**
- * Unchanged fields are left out so that an edit keeps what another device changed meanwhile.
- * @param {object} initialValues
- * @param {object} values
- * @returns {object}
- */
-export function getChangedValues(initialValues, values) {
-  return Object.fromEntries(
-    Object.entries(values).filter(([field, value]) => value !== initialValues[field]),
-  );
-}

@@ -11,6 +11,7 @@ import { IconBadge } from '../../components/IconBadge';
 import { InkPhoto, InkPhotoPair } from '../../components/InkPhoto';
 import { Skeleton } from '../../components/Skeleton';
 import { radius, spacing, useTheme } from '../../theme';
+import { getSessionTitle } from '../../utils/sessionLabels';
 import { getGoalLabel } from '../../utils/tattooLabels';
 import { formatCount, formatFadePct } from '../../utils/text';
 import { getTattooStatusLabel } from './tattooStatus';
@@ -31,7 +32,10 @@ export function TattooCard({ tattoo, onPress }) {
       onPress={onPress}
       style={styles.card}
     >
-      <Cover baseline={sessions[0] ?? tattoo.rejectedSessions[0]} latestSession={latestSession} />
+      <Cover
+        firstSession={sessions[0] ?? tattoo.rejectedSessions[0]}
+        latestSession={latestSession}
+      />
       <View style={styles.summary}>
         <View style={styles.texts}>
           <AppText variant="h3">{name}</AppText>
@@ -46,9 +50,9 @@ export function TattooCard({ tattoo, onPress }) {
   );
 }
 
-function Cover({ baseline, latestSession }) {
+function Cover({ firstSession, latestSession }) {
   const { colors } = useTheme();
-  if (!baseline) {
+  if (!firstSession) {
     return (
       <View style={[styles.cover, styles.emptyCover, { backgroundColor: colors.input }]}>
         <IconBadge icon={Camera} size={52} isRound />
@@ -59,13 +63,13 @@ function Cover({ baseline, latestSession }) {
     );
   }
   if (latestSession && !latestSession.isBaseline) {
-    return <InkPhotoPair sessions={[baseline, latestSession]} style={styles.cover} />;
+    return <InkPhotoPair sessions={[firstSession, latestSession]} style={styles.cover} />;
   }
   return (
     <InkPhoto
-      session={baseline}
+      session={firstSession}
       aspectRatio={COVER_ASPECT_RATIO}
-      tag="First photo"
+      tag={getSessionTitle(firstSession, [])}
       style={styles.cover}
     />
   );
