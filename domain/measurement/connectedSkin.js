@@ -1,4 +1,5 @@
-import { createRangeMask, selectComponents } from './imaging/mask.js';
+import { createRangeMask } from './imaging/mask.js';
+import { selectComponents } from './imaging/morphology.js';
 import { createRaster, getRectIndexes, warpRaster } from './imaging/raster.js';
 import { estimateQuantile } from './imaging/statistics.js';
 import { createScaling, getPixelRect } from './imaging/transform.js';

@@ -1,17 +1,20 @@
 import { getExposureRatio } from './imaging/lightness.js';
 import { createRectMask, intersectMasks, subtractMasks } from './imaging/mask.js';
+import { erodeMask } from './imaging/morphology.js';
 import { blurRaster, createRaster } from './imaging/raster.js';
 import { clampValue } from './imaging/statistics.js';
 import { composeTransforms, createScaling, getPixelRect, scaleRect } from './imaging/transform.js';
 import { extractRegion } from './region.js';
 
 /** The long side of the rasters that are compared, in pixels. */
-const COMPARISON_SIDE = 80;
-/** Skin detail is L* minus its mean over this radius, in pixels. */
-const DETAIL_RADIUS = 3;
+const COMPARISON_SIDE = 160;
+/** Detail is L* minus its mean over this radius, in pixels. */
+const DETAIL_RADIUS = 6;
 /** Detail with less variance than this, in L*², is quantization noise. */
 const NOISE_VARIANCE = 0.01;
-/** Skin is compared outside the ink box enlarged by this factor, since detail near ink fades. */
+/** Below this correlation of their skin detail, two photos were not taken in comparable light. */
+const MIN_SKIN_CORRELATION = 0.5;
+/** The surroundings begin outside the ink box enlarged by this factor. */
 const INK_CLEARANCE = 1.1;
 
 function getLocalMeans(lightness, mask) {
@@ -26,32 +29,38 @@ function getLocalMeans(lightness, mask) {
 }
 
 /** Regresses the change in detail on the change that a pure exposure gain would cause. */
-function fitExponent(before, after, mask) {
+function sumDetailMoments(before, after, mask) {
   const meansBefore = getLocalMeans(before, mask);
   const meansAfter = getLocalMeans(after, mask);
-  const sums = { before: 0, after: 0, product: 0, predicted: 0, observed: 0 };
+  const sums = { before: 0, after: 0, product: 0, logExposure: 0 };
   for (let index = 0; index < mask.length; index++) {
     if (!mask[index]) continue;
     const detailBefore = before.values[index] - meansBefore[index];
     const detailAfter = after.values[index] - meansAfter[index];
-    const logRatio = Math.log(getExposureRatio(meansAfter[index], meansBefore[index]));
-    const predictedChange = (logRatio * (detailBefore + detailAfter)) / 2;
-    sums.before += detailBefore ** 2 + NOISE_VARIANCE;
-    sums.after += detailAfter ** 2 + NOISE_VARIANCE;
+    const weight = detailBefore * detailBefore + NOISE_VARIANCE;
+    sums.before += weight;
+    sums.after += detailAfter * detailAfter + NOISE_VARIANCE;
     sums.product += detailBefore * detailAfter;
-    sums.predicted += predictedChange ** 2;
-    sums.observed += predictedChange * (detailAfter - detailBefore);
+    sums.logExposure += weight * Math.log(getExposureRatio(meansAfter[index], meansBefore[index]));
   }
-  if (sums.product <= 0 || sums.predicted === 0) return 0;
-  const squaredCorrelation = sums.product ** 2 / (sums.before * sums.after);
-  return squaredCorrelation * clampValue(sums.observed / sums.predicted, 0, 1);
+  return sums;
 }
 
 /**
- * Estimates how a change of brightness affected contrast, from the creases, freckles and contours
- * of the bare skin, which do not fade. An even offset of L* leaves them as they were (0); a pure
- * change of exposure scales them with the brightness (1). The estimate shrinks to 0, the plain
- * subtraction of L*, as far as the skin has no detail or its detail differs between the photos.
+ * With noise in both photos, the true gain of the detail lies between the slopes of the two
+ * regressions. The gain nearest to 1 in that range is the change that the data prove.
+ */
+function fitExponent({ before, after, product, logExposure }) {
+  if (product <= 0 || logExposure === 0) return 0;
+  const gain = clampValue(1, product / before, after / product);
+  return clampValue(Math.log(gain) / (logExposure / before), 0, 1);
+}
+
+/**
+ * Estimates how a change of brightness affected contrast, from the surroundings of the tattoo,
+ * which do not fade. An even offset of L* leaves their detail as it was (0); a pure change of
+ * exposure scales it with the brightness (1). Without evidence, because the skin is flat or the
+ * light or the setting changed, the result is 0: the plain subtraction of L*.
  * @param {import('./region.js').PreparedPhoto} baseline
  * @param {import('./region.js').PreparedPhoto} photo
  * @param {import('./imaging/transform.js').Transform} baselineToPhoto
@@ -64,10 +73,15 @@ export function estimateExposureExponent(baseline, photo, baselineToPhoto) {
   const toBaseline = createScaling(pixelSide);
   const before = extractRegion(baseline, size, toBaseline);
   const after = extractRegion(photo, size, composeTransforms(baselineToPhoto, toBaseline));
-  const inkBox = getPixelRect(baseline.inkRect, size);
-  const skinMask = subtractMasks(
-    intersectMasks(before.connectedSkinMask, after.connectedSkinMask),
-    createRectMask(size, scaleRect(inkBox, INK_CLEARANCE)),
+  const inkMask = createRectMask(
+    size,
+    scaleRect(getPixelRect(baseline.inkRect, size), INK_CLEARANCE),
   );
-  return fitExponent(before.lightness, after.lightness, skinMask);
+  const surroundingsMask = subtractMasks(after.visibleMask, inkMask);
+  const sharedSkinMask = intersectMasks(before.connectedSkinMask, after.connectedSkinMask);
+  const skinMask = erodeMask(intersectMasks(sharedSkinMask, surroundingsMask), size, 1);
+
+  const skin = sumDetailMoments(before.lightness, after.lightness, skinMask);
+  if (skin.product <= MIN_SKIN_CORRELATION * Math.sqrt(skin.before * skin.after)) return 0;
+  return fitExponent(sumDetailMoments(before.lightness, after.lightness, surroundingsMask));
 }

@@ -13,7 +13,16 @@ import { segmentRegion } from './segmentation.js';
  */
 
 /** Ink is averaged over at least this fraction of its box, so that a freckle is not a tattoo. */
-const MIN_INK_COVERAGE = 0.05;
+const MIN_INK_COVERAGE = 0.07;
+
+/** Weights each pixel by its darkness, so the soft rim of a line counts less than its core. */
+function getInkContrast({ darkness, inkMask }, { inkBox }) {
+  const inkArea = countPixels(inkMask);
+  if (inkArea === 0) return 0;
+  const squares = darkness.map((value) => value * value);
+  const meanDarkness = sumMasked(squares, inkMask) / sumMasked(darkness, inkMask);
+  return meanDarkness * Math.min(1, inkArea / (MIN_INK_COVERAGE * inkBox.w * inkBox.h));
+}
 
 /**
  * Finds and measures the ink of one photo, from that photo and its boxes alone. The mean runs over
@@ -26,8 +35,6 @@ export function analyzeInk(input) {
   const grid = createGrid(photo.inkBox);
   const region = extractRegion(photo, grid, createRectTransform(grid.inkBox, photo.inkBox));
   const segmentation = segmentRegion(region, grid);
-  const minArea = MIN_INK_COVERAGE * grid.inkBox.w * grid.inkBox.h;
-  const inkArea = Math.max(countPixels(segmentation.inkMask), minArea);
-  const contrast = sumMasked(segmentation.darkness, segmentation.inkMask) / inkArea;
+  const contrast = getInkContrast(segmentation, grid);
   return { photo, grid, region, segmentation, contrast };
 }

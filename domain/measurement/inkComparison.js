@@ -1,27 +1,21 @@
-import { countPixels, dilateMask, intersectMasks, sumMasked, uniteMasks } from './imaging/mask.js';
+import {
+  countPixels,
+  createRectMask,
+  intersectMasks,
+  sumMasked,
+  uniteMasks,
+} from './imaging/mask.js';
+import { dilateMask } from './imaging/morphology.js';
 import { segmentRegion } from './segmentation.js';
-import { removeShading } from './shading.js';
+import { getSkinWeights, removeShading } from './shading.js';
 
 /** Blur and registration error move ink by up to this many grid pixels. */
 const INK_SPREAD = 2;
-/** Skin beside ink has this weight in the shading fit, so it matters only in dense line work. */
-const NEAR_INK_WEIGHT = 0.01;
 /** A comparison needs at least this fraction of the baseline's ink in both photos. */
 const MIN_SHARED_INK_RATIO = 0.25;
 
-function getSkinWeights(skinMask, nearInkMask) {
-  const weights = new Float32Array(skinMask.length);
-  for (let index = 0; index < weights.length; index++) {
-    weights[index] = skinMask[index] * (nearInkMask[index] ? NEAR_INK_WEIGHT : 1);
-  }
-  return weights;
-}
-
 function measureInk({ lightness, skinL }, skinWeights, measuredMask) {
-  const totalDarkness = sumMasked(
-    removeShading(lightness, skinWeights, skinL).values,
-    measuredMask,
-  );
+  const totalDarkness = sumMasked(removeShading(lightness, skinWeights, skinL), measuredMask);
   const totalLightness = sumMasked(lightness.values, measuredMask);
   return { totalDarkness, bareSkinL: (totalDarkness + totalLightness) / countPixels(measuredMask) };
 }
@@ -41,10 +35,12 @@ export function compareInk(baseline, region, isRegistered) {
   const { grid, segmentation: before } = baseline;
   const after = segmentRegion(region, grid);
   const inkMask = isRegistered ? before.inkMask : uniteMasks(before.inkMask, after.inkMask);
-  const measuredMask = intersectMasks(
-    dilateMask(inkMask, grid, INK_SPREAD),
+  // Outside the box only what was bare skin counts, since a dark background there does not fade.
+  const eligibleMask = intersectMasks(
+    uniteMasks(createRectMask(grid, grid.inkBox), before.skinMask),
     intersectMasks(before.subjectMask, after.subjectMask),
   );
+  const measuredMask = intersectMasks(dilateMask(inkMask, grid, INK_SPREAD), eligibleMask);
   const skinWeights = getSkinWeights(
     intersectMasks(before.skinMask, after.skinMask),
     dilateMask(uniteMasks(before.darkMask, inkMask), grid, INK_SPREAD),

@@ -12,7 +12,7 @@ import {
 import { analyzeInk } from './inkAnalysis.js';
 import { compareInk } from './inkComparison.js';
 import { extractRegion, preparePhoto } from './region.js';
-import { registerPhoto } from './registration/registerPhoto.js';
+import { registerPhoto, TURNED_SEARCH, UPRIGHT_SEARCH } from './registration/registerPhoto.js';
 
 /**
  * @typedef {object} Alignment
@@ -26,6 +26,9 @@ import { registerPhoto } from './registration/registerPhoto.js';
  * @typedef {{status: 'done', inkL: number, skinL: number, contrast: number, fadePct: number,
  *   alignment: Alignment} | {status: 'failed', failureMessage: string}} Measurement
  */
+
+/** With less of the baseline's darkness left than this, a failure to register is expected. */
+const FAINT_DARKNESS_RATIO = 0.15;
 
 const FAINT_INK_MESSAGE = 'Ink too faint to measure';
 const HIDDEN_INK_MESSAGE =
@@ -50,15 +53,28 @@ function createMeasurement({ skinL }, contrast, baselineContrast, alignment) {
   return { status: 'done', inkL: skinL - contrast, skinL, contrast, fadePct, alignment };
 }
 
-function measureSession(baseline, photo) {
+function compareAtPose(baseline, photo, registration) {
   const { grid } = baseline;
-  const registration = registerPhoto(baseline, photo);
   const isRegistered = registration !== null;
   const gridToPhoto = registration ?? createRectTransform(grid.inkBox, photo.inkBox);
   const comparison = compareInk(baseline, extractRegion(photo, grid, gridToPhoto), isRegistered);
+  return { comparison, gridToPhoto, isRegistered };
+}
+
+/** Ink that is plainly there and yet does not match upright suggests a turned photo. */
+function compareAtBestPose(baseline, photo) {
+  const upright = compareAtPose(baseline, photo, registerPhoto(baseline, photo, UPRIGHT_SEARCH));
+  if (upright.isRegistered || upright.comparison?.darknessRatio < FAINT_DARKNESS_RATIO)
+    return upright;
+  const registration = registerPhoto(baseline, photo, TURNED_SEARCH);
+  return registration ? compareAtPose(baseline, photo, registration) : upright;
+}
+
+function measureSession(baseline, photo) {
+  const { comparison, gridToPhoto, isRegistered } = compareAtBestPose(baseline, photo);
   if (!comparison) return { status: 'failed', failureMessage: HIDDEN_INK_MESSAGE };
 
-  const baselineToGrid = createRectTransform(baseline.photo.inkBox, grid.inkBox);
+  const baselineToGrid = createRectTransform(baseline.photo.inkBox, baseline.grid.inkBox);
   const baselineToPhoto = composeTransforms(gridToPhoto, baselineToGrid);
   const exposureGain =
     getExposureRatio(comparison.photoSkinL, comparison.baselineSkinL) **

@@ -1,8 +1,14 @@
 import { findConnectedSkin } from './connectedSkin.js';
 import { convertToLightness } from './imaging/lightness.js';
+import { warpMask } from './imaging/mask.js';
 import { getRectIndexes, warpRaster } from './imaging/raster.js';
 import { getMean } from './imaging/statistics.js';
-import { getMeanSide, getPixelRect } from './imaging/transform.js';
+import {
+  composeTransforms,
+  createScaling,
+  getMeanSide,
+  getPixelRect,
+} from './imaging/transform.js';
 
 /**
  * @typedef {import('./imaging/raster.js').Raster} Raster
@@ -25,11 +31,19 @@ const MARGIN_RATIO = 0.12;
 
 /**
  * @param {Photo} photo
+ * @returns {number[]} The indexes of the pixels in the skin box.
+ */
+export function getSkinBoxIndexes({ image, skinRect }) {
+  return getRectIndexes(image, getPixelRect(skinRect, image));
+}
+
+/**
+ * @param {Photo} photo
  * @returns {PreparedPhoto}
  */
 export function preparePhoto({ image, inkRect, skinRect }) {
   const lightness = convertToLightness(image);
-  const skinIndexes = getRectIndexes(image, getPixelRect(skinRect, image));
+  const skinIndexes = getSkinBoxIndexes({ image, skinRect });
   return {
     lightness,
     inkRect,
@@ -58,24 +72,16 @@ export function createGrid(inkBox) {
  * @returns {Region}
  */
 export function extractRegion({ lightness, connectedSkin, skinL }, grid, gridToPhoto) {
-  const { xx, xy, yx, yy, tx, ty } = gridToPhoto;
-  const visibleMask = new Uint8Array(grid.width * grid.height);
-  const connectedSkinMask = new Uint8Array(visibleMask.length);
-  for (let row = 0, index = 0; row < grid.height; row++) {
-    for (let column = 0; column < grid.width; column++, index++) {
-      const x = (xx * (column + 0.5) + xy * (row + 0.5) + tx) / lightness.width;
-      const y = (yx * (column + 0.5) + yy * (row + 0.5) + ty) / lightness.height;
-      if (x < 0 || x >= 1 || y < 0 || y >= 1) continue;
-      const skinRow = Math.floor(y * connectedSkin.height);
-      const skinColumn = Math.floor(x * connectedSkin.width);
-      visibleMask[index] = 1;
-      connectedSkinMask[index] = connectedSkin.mask[skinRow * connectedSkin.width + skinColumn];
-    }
-  }
+  const photoToOverview = createScaling(
+    connectedSkin.width / lightness.width,
+    connectedSkin.height / lightness.height,
+  );
+  const gridToOverview = composeTransforms(photoToOverview, gridToPhoto);
+  const fullMask = new Uint8Array(connectedSkin.mask.length).fill(1);
   return {
     lightness: warpRaster(lightness, gridToPhoto, grid),
-    visibleMask,
-    connectedSkinMask,
+    visibleMask: warpMask(fullMask, connectedSkin, gridToOverview, grid),
+    connectedSkinMask: warpMask(connectedSkin.mask, connectedSkin, gridToOverview, grid),
     skinL,
   };
 }

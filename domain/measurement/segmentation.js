@@ -1,15 +1,15 @@
 import {
   createRangeMask,
   createRectMask,
-  dilateMask,
   intersectMasks,
-  selectComponents,
+  invertMask,
   subtractMasks,
 } from './imaging/mask.js';
+import { dilateMask, selectComponents } from './imaging/morphology.js';
 import { getRectIndexes } from './imaging/raster.js';
 import { estimateSigma } from './imaging/statistics.js';
 import { getMeanSide, scaleRect } from './imaging/transform.js';
-import { removeShading } from './shading.js';
+import { getSkinWeights, removeShading } from './shading.js';
 
 /**
  * @typedef {import('./imaging/mask.js').Mask} Mask
@@ -21,7 +21,6 @@ import { removeShading } from './shading.js';
  * @property {Mask} subjectMask The visible part of the grid, without background or clothing.
  */
 
-const ITERATION_COUNT = 4;
 /** Ink lies below bare skin by at least this L*, and by `NOISE_MULTIPLE` standard deviations. */
 const MIN_INK_DARKNESS = 2.5;
 const NOISE_MULTIPLE = 2.5;
@@ -33,10 +32,10 @@ const BACKGROUND_RADIUS_RATIO = 0.04;
 const BOX_CENTER_RATIO = 1 / 3;
 
 /** Ink only darkens, so the pixels that are lighter than the surface give the noise of skin. */
-function getInkThreshold(darkness, skinMask) {
+function getInkThreshold(darkness, skinWeights) {
   const deviations = [];
   for (let index = 0; index < darkness.length; index++) {
-    if (skinMask[index] && darkness[index] < 0) deviations.push(-darkness[index]);
+    if (skinWeights[index] > 0 && darkness[index] < 0) deviations.push(-darkness[index]);
   }
   return Math.max(MIN_INK_DARKNESS, NOISE_MULTIPLE * estimateSigma(deviations));
 }
@@ -51,7 +50,7 @@ function getBorderIndexes({ width, height }) {
 /** Finds the thick areas without skin that touch the border of the grid but not its centre. */
 function findBackground(skinMask, grid) {
   const radius = Math.ceil(BACKGROUND_RADIUS_RATIO * getMeanSide(grid.inkBox));
-  const thickMask = createRangeMask(dilateMask(skinMask, grid, radius), 0, 1);
+  const thickMask = invertMask(dilateMask(skinMask, grid, radius));
   const centerIndexes = getRectIndexes(grid, scaleRect(grid.inkBox, BOX_CENTER_RATIO));
   const outerMask = subtractMasks(
     selectComponents(thickMask, grid, getBorderIndexes(grid)),
@@ -61,23 +60,29 @@ function findBackground(skinMask, grid) {
 }
 
 /**
- * Separates ink, bare skin and background. It starts from the skin that is connected to the skin
- * box, then alternates between fitting the shading and selecting the pixels that agree with it.
+ * Separates ink, bare skin and background. The shading is fitted three times: to the skin that is
+ * connected to the skin box, then to every pixel that agrees with that fit, which adds the skin
+ * enclosed by ink, and last without the rim of the ink, which would pull the surface down.
  * @param {import('./region.js').Region} region
  * @param {import('./region.js').Grid} grid
  * @returns {Segmentation}
  */
 export function segmentRegion({ lightness, visibleMask, connectedSkinMask, skinL }, grid) {
-  let skinMask = connectedSkinMask;
-  let darkness;
-  let threshold;
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    darkness = removeShading(lightness, skinMask, skinL).values;
-    threshold = getInkThreshold(darkness, skinMask);
-    skinMask = intersectMasks(createRangeMask(darkness, -MAX_SKIN_EXCESS, threshold), visibleMask);
-  }
+  const classifyPixels = (skinWeights) => {
+    const darkness = removeShading(lightness, skinWeights, skinL);
+    const threshold = getInkThreshold(darkness, skinWeights);
+    const skinMask = intersectMasks(
+      createRangeMask(darkness, -MAX_SKIN_EXCESS, threshold),
+      visibleMask,
+    );
+    return { darkness, skinMask, darkMask: createRangeMask(darkness, threshold, Infinity) };
+  };
+  const initial = classifyPixels(connectedSkinMask);
+  const refined = classifyPixels(initial.skinMask);
+  const { darkness, skinMask, darkMask } = classifyPixels(
+    getSkinWeights(refined.skinMask, dilateMask(refined.darkMask, grid, 1)),
+  );
   const subjectMask = subtractMasks(visibleMask, findBackground(skinMask, grid));
-  const darkMask = createRangeMask(darkness, threshold, Infinity);
   const inkMask = intersectMasks(
     intersectMasks(darkMask, subjectMask),
     createRectMask(grid, grid.inkBox),

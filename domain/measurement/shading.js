@@ -1,15 +1,17 @@
 import { addEquation, createLeastSquares, solveLeastSquares } from './imaging/leastSquares.js';
-import { createRaster } from './imaging/raster.js';
 
 /** Spline cells along the side of a square raster. */
 const CELLS_PER_SIDE = 8;
 /** The fit reads about this many pixels; more would not change a surface this smooth. */
-const SAMPLE_COUNT = 4000;
+const SAMPLE_COUNT = 2500;
 
 // Penalty weights, relative to the data weight of one spline cell of bare skin.
 const CURVATURE_WEIGHT = 0.03;
 const SLOPE_WEIGHT = 0.001;
 const SKIN_BOX_WEIGHT = 0.0001;
+
+/** Skin beside ink has this weight, so it matters only where line work leaves no other skin. */
+const NEAR_INK_WEIGHT = 0.01;
 
 function createSpline({ width, height }) {
   const cellSide = Math.sqrt(width * height) / CELLS_PER_SIDE;
@@ -71,23 +73,36 @@ function addSamples(problem, spline, { values, width, height }, skinWeights) {
   }
 }
 
-function subtractFromSpline(nodes, spline, lightness) {
+function subtractFromSpline(nodes, { columnCount, cellsPerPixelX, cellsPerPixelY }, lightness) {
   const { values, width, height } = lightness;
-  const darkness = createRaster(lightness);
+  const darkness = new Float32Array(values.length);
+  const rowNodes = new Float64Array(columnCount);
   for (let y = 0, index = 0; y < height; y++) {
-    const row = (y + 0.5) * spline.cellsPerPixelY;
-    const fractionY = row - (row | 0);
+    const row = (y + 0.5) * cellsPerPixelY;
+    for (let column = 0, node = (row | 0) * columnCount; column < columnCount; column++, node++) {
+      rowNodes[column] = nodes[node] + (row % 1) * (nodes[node + columnCount] - nodes[node]);
+    }
     for (let x = 0; x < width; x++, index++) {
-      const column = (x + 0.5) * spline.cellsPerPixelX;
-      const fractionX = column - (column | 0);
-      const above = (row | 0) * spline.columnCount + (column | 0);
-      const below = above + spline.columnCount;
-      const upper = nodes[above] + fractionX * (nodes[above + 1] - nodes[above]);
-      const lower = nodes[below] + fractionX * (nodes[below + 1] - nodes[below]);
-      darkness.values[index] = upper + fractionY * (lower - upper) - values[index];
+      const column = (x + 0.5) * cellsPerPixelX;
+      const left = column | 0;
+      const skinL = rowNodes[left] + (column - left) * (rowNodes[left + 1] - rowNodes[left]);
+      darkness[index] = skinL - values[index];
     }
   }
   return darkness;
+}
+
+/**
+ * @param {import('./imaging/mask.js').Mask} skinMask
+ * @param {import('./imaging/mask.js').Mask} nearInkMask
+ * @returns {Float32Array} The `skinWeights` for `removeShading`.
+ */
+export function getSkinWeights(skinMask, nearInkMask) {
+  const weights = new Float32Array(skinMask.length);
+  for (let index = 0; index < weights.length; index++) {
+    weights[index] = skinMask[index] * (nearInkMask[index] ? NEAR_INK_WEIGHT : 1);
+  }
+  return weights;
 }
 
 /**
@@ -97,7 +112,7 @@ function subtractFromSpline(nodes, spline, lightness) {
  * @param {import('./imaging/raster.js').Raster} lightness
  * @param {ArrayLike<number>} skinWeights Per pixel, from 0 (ignored) to 1 (bare skin).
  * @param {number} skinL The mean L* of the skin box.
- * @returns {import('./imaging/raster.js').Raster} Darkness: how far each pixel lies below bare skin, in L*.
+ * @returns {Float32Array} Darkness: how far each pixel lies below bare skin, in L*.
  */
 export function removeShading(lightness, skinWeights, skinL) {
   const spline = createSpline(lightness);

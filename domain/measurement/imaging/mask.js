@@ -15,7 +15,7 @@ import { getRectIndexes } from './raster.js';
 export function createRangeMask(values, min, max) {
   const mask = new Uint8Array(values.length);
   for (let index = 0; index < mask.length; index++) {
-    mask[index] = values[index] >= min && values[index] < max ? 1 : 0;
+    mask[index] = (values[index] >= min) & (values[index] < max);
   }
   return mask;
 }
@@ -66,6 +66,14 @@ export function subtractMasks(first, second) {
 
 /**
  * @param {Mask} mask
+ * @returns {Mask} The pixels that are not in `mask`.
+ */
+export function invertMask(mask) {
+  return mask.map((value) => 1 - value);
+}
+
+/**
+ * @param {Mask} mask
  * @returns {number}
  */
 export function countPixels(mask) {
@@ -85,50 +93,25 @@ export function sumMasked(values, mask) {
   return sum;
 }
 
-function dilateRowsAndTranspose(mask, width, height, radius) {
-  const output = new Uint8Array(mask.length);
-  for (let y = 0; y < height; y++) {
-    let lastSetX = -width - radius;
-    for (let x = -radius; x < width; x++) {
-      if (x + radius < width && mask[y * width + x + radius]) lastSetX = x + radius;
-      if (x >= 0 && x - lastSetX <= radius) output[x * height + y] = 1;
+/**
+ * Resamples a mask by nearest neighbour. Pixels that map outside the source are 0.
+ * @param {Mask} mask
+ * @param {Size} sourceSize
+ * @param {import('./transform.js').Transform} outputToSource
+ * @param {Size} size
+ * @returns {Mask}
+ */
+export function warpMask(mask, sourceSize, { xx, xy, yx, yy, tx, ty }, { width, height }) {
+  const { width: sourceWidth, height: sourceHeight } = sourceSize;
+  const output = new Uint8Array(width * height);
+  for (let row = 0, index = 0; row < height; row++) {
+    let x = xx / 2 + xy * (row + 0.5) + tx;
+    let y = yx / 2 + yy * (row + 0.5) + ty;
+    for (let column = 0; column < width; column++, index++, x += xx, y += yx) {
+      if (x >= 0 && x < sourceWidth && y >= 0 && y < sourceHeight) {
+        output[index] = mask[(y | 0) * sourceWidth + (x | 0)];
+      }
     }
   }
   return output;
-}
-
-/**
- * @param {Mask} mask
- * @param {Size} size
- * @param {number} radius In whole pixels.
- * @returns {Mask} The pixels within `radius` of `mask` on both axes.
- */
-export function dilateMask(mask, { width, height }, radius) {
-  const transposed = dilateRowsAndTranspose(mask, width, height, radius);
-  return dilateRowsAndTranspose(transposed, height, width, radius);
-}
-
-/**
- * @param {Mask} mask
- * @param {Size} size
- * @param {number[]} seedIndexes
- * @returns {Mask} The 4-connected components of `mask` that contain a seed.
- */
-export function selectComponents(mask, { width }, seedIndexes) {
-  const selected = new Uint8Array(mask.length);
-  const pendingIndexes = [];
-  const visitPixel = (index) => {
-    if (!mask[index] || selected[index]) return;
-    selected[index] = 1;
-    pendingIndexes.push(index);
-  };
-  seedIndexes.forEach(visitPixel);
-  while (pendingIndexes.length > 0) {
-    const index = pendingIndexes.pop();
-    if (index % width > 0) visitPixel(index - 1);
-    if (index % width < width - 1) visitPixel(index + 1);
-    if (index >= width) visitPixel(index - width);
-    if (index + width < mask.length) visitPixel(index + width);
-  }
-  return selected;
 }

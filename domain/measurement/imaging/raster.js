@@ -1,4 +1,5 @@
 import { clampValue } from './statistics.js';
+import { composeTransforms, createScaling, decomposeTransform } from './transform.js';
 
 /**
  * A single-channel image in row-major order.
@@ -47,35 +48,41 @@ export function shrinkRaster({ values, width, height }, factor) {
     width: Math.floor(width / factor),
     height: Math.floor(height / factor),
   });
+  const sums = output.values;
+  const columnCount = output.width;
+  const sampleWeight = 1 / (factor * factor);
   for (let y = 0; y < output.height * factor; y++) {
-    const outputOffset = Math.floor(y / factor) * output.width;
-    for (let x = 0, index = y * width; x < output.width; x++) {
+    const offset = Math.floor(y / factor) * columnCount;
+    for (let x = 0, index = y * width; x < columnCount; x++) {
       let sum = 0;
       for (let step = 0; step < factor; step++) sum += values[index++];
-      output.values[outputOffset + x] += sum / (factor * factor);
+      sums[offset + x] += sum * sampleWeight;
     }
   }
   return output;
 }
 
 /**
- * Resamples a raster, averaging several samples per output pixel when it shrinks.
+ * Resamples a raster. A source that is much finer than the output is averaged down first.
  * @param {Raster} source
  * @param {Transform} outputToSource
  * @param {Size} size
  * @returns {Raster}
  */
-export function warpRaster(source, { xx, xy, yx, yy, tx, ty }, { width, height }) {
-  const factor = Math.max(1, Math.round(Math.sqrt(Math.abs(xx * yy - xy * yx))));
-  const output = createRaster({ width: width * factor, height: height * factor });
-  for (let row = 0, index = 0; row < output.height; row++) {
-    const y = (row + 0.5) / factor;
-    for (let column = 0; column < output.width; column++) {
-      const x = (column + 0.5) / factor;
-      output.values[index++] = sampleRaster(source, xx * x + xy * y + tx, yx * x + yy * y + ty);
+export function warpRaster(source, outputToSource, { width, height }) {
+  const { scale } = decomposeTransform(outputToSource);
+  const factor = clampValue(Math.round(scale), 1, Math.min(source.width, source.height));
+  const input = factor > 1 ? shrinkRaster(source, factor) : source;
+  const { xx, xy, yx, yy, tx, ty } = composeTransforms(createScaling(1 / factor), outputToSource);
+  const values = new Float32Array(width * height);
+  for (let row = 0, index = 0; row < height; row++) {
+    let x = xx / 2 + xy * (row + 0.5) + tx;
+    let y = yx / 2 + yy * (row + 0.5) + ty;
+    for (let column = 0; column < width; column++, x += xx, y += yx) {
+      values[index++] = sampleRaster(input, x, y);
     }
   }
-  return factor > 1 ? shrinkRaster(output, factor) : output;
+  return { values, width, height };
 }
 
 /** Applies a moving average to each row and transposes, so that two calls blur both axes. */

@@ -1,10 +1,11 @@
 import { createSimilarity } from '../imaging/transform.js';
+import { sortMatches } from './template.js';
 
 // Each step moves the rim of the template by about two pixels, which refinement recovers from.
 const SCALES = [0.71, 0.8, 0.89, 1, 1.12, 1.25, 1.4];
 const ROTATIONS_DEG = [-30, -20, -10, 0, 10, 20, 30];
 /** In pixels of the searched raster. */
-const MAX_SHIFT = 6;
+const MAX_SHIFT = 8;
 
 /**
  * @param {import('../imaging/raster.js').Size} templateSize
@@ -38,8 +39,9 @@ function searchShifts(template, { values, width }, transform) {
     indexes[point] = Math.floor(yx * x + yy * y + ty) * width + Math.floor(xx * x + xy * y + tx);
   }
   let best = { transform, correlation: -Infinity };
+  // A checkerboard of shifts halves the work and still comes within one pixel of the peak.
   for (let shiftY = -MAX_SHIFT; shiftY <= MAX_SHIFT; shiftY++) {
-    for (let shiftX = -MAX_SHIFT; shiftX <= MAX_SHIFT; shiftX++) {
+    for (let shiftX = -MAX_SHIFT + (shiftY & 1); shiftX <= MAX_SHIFT; shiftX += 2) {
       const correlation = correlateAtShift(
         template.values,
         indexes,
@@ -64,9 +66,10 @@ function searchShifts(template, { values, width }, transform) {
 export function searchPoses(template, detail) {
   const source = { x: 0, y: 0 };
   const target = { x: detail.width / 2, y: detail.height / 2 };
-  return SCALES.flatMap((scale) =>
+  const matches = SCALES.flatMap((scale) =>
     ROTATIONS_DEG.map((rotationDeg) =>
       searchShifts(template, detail, createSimilarity({ source, target, scale, rotationDeg })),
     ),
-  ).sort((first, second) => second.correlation - first.correlation);
+  );
+  return sortMatches(matches);
 }

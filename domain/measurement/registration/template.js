@@ -61,3 +61,11 @@ export function createTemplate({ values, width, height }, coverage, stride) {
     values: new Float32Array(samples.map((sample) => (sample - mean) / norm)),
   };
 }
+
+/**
+ * @param {Match[]} matches
+ * @returns {Match[]} A copy of `matches` by descending correlation.
+ */
+export function sortMatches(matches) {
+  return [...matches].sort((first, second) => second.correlation - first.correlation);
+}
