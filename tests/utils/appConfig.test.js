@@ -43,6 +43,14 @@ describe('a build with only the API address', () => {
     native = readConfig(API_SETTING)._internal.modResults;
   });
 
+  test('raises the size cap of AsyncStorage on Android', () => {
+    expect(native.android.gradleProperties).toContainEqual({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: '256',
+    });
+  });
+
   test('explains only the camera and photos on iOS', () => {
     const usageKeys = Object.keys(native.ios.infoPlist).filter((key) => /Usage/.test(key));
     expect(usageKeys.sort()).toEqual([
