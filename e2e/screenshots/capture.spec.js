@@ -80,6 +80,11 @@ test.describe('with the camera allowed', () => {
     await getButton(page, 'Keep editing').click();
     await getButton(page, 'Self-timer').click();
     await getButton(page, 'Self-timer').click();
+    // Holds the countdown at its first second while every variant is taken.
+    await page.evaluate(() => {
+      const { setTimeout } = window;
+      window.setTimeout = (callback, delayMs) => delayMs !== 1000 && setTimeout(callback, delayMs);
+    });
     await pressShutter(page);
     await captureScreen(page, 'capture-countdown');
 

@@ -9,7 +9,7 @@ import { getCenteredCrop, limitSize } from '../utils/photoGeometry';
 
 const MAX_PHOTO_SIDE = 1600;
 /** jpeg-js runs on the JavaScript thread, and its time grows with the pixel count. */
-const MAX_PIXEL_COPY_SIDE = 192;
+const MAX_PIXEL_COPY_SIDE = 160;
 const JPEG_OPTIONS = { format: SaveFormat.JPEG, compress: 0.92 };
 /** Where expo-camera, expo-image-picker and expo-image-manipulator write their files. */
 const CACHE_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator'];

@@ -13,7 +13,7 @@ export function DraftDialog({ uri, onUse, onDiscard, onClose }) {
   return (
     <Dialog
       icon={ImageUp}
-      title="You have an unsaved photo"
+      title="Your unsaved photo"
       message="It was kept from last time. Taking a new one replaces it."
       actions={[
         { label: 'Use this photo', onPress: onUse },
@@ -30,7 +30,7 @@ export function DraftDialog({ uri, onUse, onDiscard, onClose }) {
 const styles = StyleSheet.create({
   photo: {
     alignSelf: 'center',
-    width: 120,
+    width: 104,
     aspectRatio: layout.photoAspectRatio,
     borderRadius: radius.control,
   },
