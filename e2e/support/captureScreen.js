@@ -28,7 +28,7 @@ function setTextScale(scale) {
   }
   if (scale === 1) return;
   for (const element of document.querySelectorAll('[dir=auto], input, textarea')) {
-    if (element.closest('[role=img], [role=tablist], [aria-hidden=true]')) continue;
+    if (element.closest('[role=img], [role=timer], [role=tablist], [aria-hidden=true]')) continue;
     const { fontSize, lineHeight } = element.style;
     const computed = getComputedStyle(element);
     element.dataset.unscaledStyle = JSON.stringify({ fontSize, lineHeight });
