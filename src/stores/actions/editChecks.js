@@ -1,5 +1,4 @@
 import { getLatestCalendarDate } from '../../../domain/calendarDate';
-import { toCanonicalJson } from '../../../domain/ledger';
 import { assertEntryApplies } from '../../../domain/ledgerRules';
 import { RuleViolation } from '../../../domain/RuleViolation';
 import { projectSessions, projectTattoo } from '../../sync/projection';
@@ -35,17 +34,4 @@ export function assertChangeApplies(tattooId, state, payload) {
     entryCount: state.record?.entries.length ?? 0,
     today: getLatestCalendarDate(new Date()),
   });
-}
-
-/**
- * @param {object} original
- * @param {object} edited
- * @returns {object} The fields of `edited` whose values differ from those of `original`.
- */
-export function pickChangedFields(original, edited) {
-  return Object.fromEntries(
-    Object.entries(edited).filter(
-      ([field, value]) => toCanonicalJson(value) !== toCanonicalJson(original[field]),
-    ),
-  );
 }

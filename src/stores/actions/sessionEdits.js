@@ -11,8 +11,9 @@ import {
 import { projectSessions } from '../../sync/projection';
 import { rebaseOperations } from '../../sync/rebase';
 import { createFallbackCapture } from '../../sync/storage/loadTattooStates';
+import { pickChangedFields } from '../../utils/pickChangedFields';
 import { pickFields } from '../../utils/pickFields';
-import { assertChangeApplies, pickChangedFields } from './editChecks';
+import { assertChangeApplies } from './editChecks';
 
 /** @typedef {import('../../sync/replica').TransitionResult} TransitionResult */
 /** @typedef {{photoKey: string, photoSha256: string, bytes: Uint8Array}} NewPhoto */

@@ -8,9 +8,10 @@ import {
   patchOperation,
 } from '../../sync/operations';
 import { verifyLedger as runVerification } from '../../sync/verifyLedger';
+import { pickChangedFields } from '../../utils/pickChangedFields';
 import { pickFields } from '../../utils/pickFields';
 import { deleteDraftPhoto } from './draftPhotoActions';
-import { pickChangedFields, requireTattoo } from './editChecks';
+import { requireTattoo } from './editChecks';
 
 /** @typedef {import('../openAccount').Account} Account */
 
