@@ -7,9 +7,9 @@ import { composeTransforms, createScaling, getPixelRect, scaleRect } from './ima
 import { extractRegion } from './region.js';
 
 /** The long side of the rasters that are compared, in pixels. */
-const COMPARISON_SIDE = 160;
+const COMPARISON_SIDE = 100;
 /** Detail is L* minus its mean over this radius, in pixels. */
-const DETAIL_RADIUS = 6;
+const DETAIL_RADIUS = 8;
 /** Detail with less variance than this, in L*², is quantization noise. */
 const NOISE_VARIANCE = 0.01;
 /** Below this correlation of their skin detail, two photos were not taken in comparable light. */
@@ -17,31 +17,33 @@ const MIN_SKIN_CORRELATION = 0.5;
 /** The surroundings begin outside the ink box enlarged by this factor. */
 const INK_CLEARANCE = 1.1;
 
-function getLocalMeans(lightness, mask) {
+/** Blurs the pixels of `mask` alone; dividing by the blurred mask gives their local mean. */
+function blurMasked(lightness, mask) {
   const masked = createRaster(lightness);
-  const weights = createRaster(lightness);
-  weights.values.set(mask);
-  for (let index = 0; index < mask.length; index++) {
-    masked.values[index] = mask[index] * lightness.values[index];
-  }
-  const weightSums = blurRaster(weights, DETAIL_RADIUS).values;
-  return blurRaster(masked, DETAIL_RADIUS).values.map((sum, index) => sum / weightSums[index]);
+  const { values } = masked;
+  values.set(lightness.values);
+  for (let index = 0; index < mask.length; index++) values[index] *= mask[index];
+  return blurRaster(masked, DETAIL_RADIUS).values;
 }
 
-/** Regresses the change in detail on the change that a pure exposure gain would cause. */
+/** `beforeL` and `afterL` are weighted by the detail, so they describe the pixels that carry it. */
 function sumDetailMoments(before, after, mask) {
-  const meansBefore = getLocalMeans(before, mask);
-  const meansAfter = getLocalMeans(after, mask);
-  const sums = { before: 0, after: 0, product: 0, logExposure: 0 };
+  const coverage = blurRaster({ ...before, values: new Float32Array(mask) }, DETAIL_RADIUS).values;
+  const blurredBefore = blurMasked(before, mask);
+  const blurredAfter = blurMasked(after, mask);
+  const sums = { before: 0, after: 0, product: 0, beforeL: 0, afterL: 0 };
   for (let index = 0; index < mask.length; index++) {
     if (!mask[index]) continue;
-    const detailBefore = before.values[index] - meansBefore[index];
-    const detailAfter = after.values[index] - meansAfter[index];
+    const meanBefore = blurredBefore[index] / coverage[index];
+    const meanAfter = blurredAfter[index] / coverage[index];
+    const detailBefore = before.values[index] - meanBefore;
+    const detailAfter = after.values[index] - meanAfter;
     const weight = detailBefore * detailBefore + NOISE_VARIANCE;
     sums.before += weight;
     sums.after += detailAfter * detailAfter + NOISE_VARIANCE;
     sums.product += detailBefore * detailAfter;
-    sums.logExposure += weight * Math.log(getExposureRatio(meansAfter[index], meansBefore[index]));
+    sums.beforeL += weight * meanBefore;
+    sums.afterL += weight * meanAfter;
   }
   return sums;
 }
@@ -50,10 +52,11 @@ function sumDetailMoments(before, after, mask) {
  * With noise in both photos, the true gain of the detail lies between the slopes of the two
  * regressions. The gain nearest to 1 in that range is the change that the data prove.
  */
-function fitExponent({ before, after, product, logExposure }) {
+function fitExponent({ before, after, product, beforeL, afterL }) {
+  const logExposure = Math.log(getExposureRatio(afterL / before, beforeL / before));
   if (product <= 0 || logExposure === 0) return 0;
   const gain = clampValue(1, product / before, after / product);
-  return clampValue(Math.log(gain) / (logExposure / before), 0, 1);
+  return clampValue(Math.log(gain) / logExposure, 0, 1);
 }
 
 /**

@@ -19,8 +19,10 @@ const MIN_INK_COVERAGE = 0.07;
 function getInkContrast({ darkness, inkMask }, { inkBox }) {
   const inkArea = countPixels(inkMask);
   if (inkArea === 0) return 0;
-  const squares = darkness.map((value) => value * value);
-  const meanDarkness = sumMasked(squares, inkMask) / sumMasked(darkness, inkMask);
+  let squareSum = 0;
+  for (let index = 0; index < inkMask.length; index++)
+    squareSum += inkMask[index] * darkness[index] ** 2;
+  const meanDarkness = squareSum / sumMasked(darkness, inkMask);
   return meanDarkness * Math.min(1, inkArea / (MIN_INK_COVERAGE * inkBox.w * inkBox.h));
 }
 

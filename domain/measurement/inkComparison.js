@@ -10,7 +10,9 @@ import { segmentRegion } from './segmentation.js';
 import { getSkinWeights, removeShading } from './shading.js';
 
 /** Blur and registration error move ink by up to this many grid pixels. */
-const INK_SPREAD = 2;
+const REGISTERED_SPREAD = 2;
+/** Placed by the user's box alone, ink can be further off. */
+const UNREGISTERED_SPREAD = 4;
 /** A comparison needs at least this fraction of the baseline's ink in both photos. */
 const MIN_SHARED_INK_RATIO = 0.25;
 
@@ -34,16 +36,17 @@ function measureInk({ lightness, skinL }, skinWeights, measuredMask) {
 export function compareInk(baseline, region, isRegistered) {
   const { grid, segmentation: before } = baseline;
   const after = segmentRegion(region, grid);
+  const spread = isRegistered ? REGISTERED_SPREAD : UNREGISTERED_SPREAD;
   const inkMask = isRegistered ? before.inkMask : uniteMasks(before.inkMask, after.inkMask);
   // Outside the box only what was bare skin counts, since a dark background there does not fade.
   const eligibleMask = intersectMasks(
     uniteMasks(createRectMask(grid, grid.inkBox), before.skinMask),
     intersectMasks(before.subjectMask, after.subjectMask),
   );
-  const measuredMask = intersectMasks(dilateMask(inkMask, grid, INK_SPREAD), eligibleMask);
+  const measuredMask = intersectMasks(dilateMask(inkMask, grid, spread), eligibleMask);
   const skinWeights = getSkinWeights(
     intersectMasks(before.skinMask, after.skinMask),
-    dilateMask(uniteMasks(before.darkMask, inkMask), grid, INK_SPREAD),
+    dilateMask(uniteMasks(before.darkMask, inkMask), grid, spread),
   );
   const baselineInk = measureInk(baseline.region, skinWeights, measuredMask);
   const minDarkness = MIN_SHARED_INK_RATIO * sumMasked(before.darkness, before.inkMask);

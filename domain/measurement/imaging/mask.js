@@ -69,7 +69,7 @@ export function subtractMasks(first, second) {
  * @returns {Mask} The pixels that are not in `mask`.
  */
 export function invertMask(mask) {
-  return mask.map((value) => 1 - value);
+  return subtractMasks(new Uint8Array(mask.length).fill(1), mask);
 }
 
 /**

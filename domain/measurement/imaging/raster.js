@@ -87,20 +87,19 @@ export function warpRaster(source, outputToSource, { width, height }) {
 
 /** Applies a moving average to each row and transposes, so that two calls blur both axes. */
 function blurRowsAndTranspose({ values, width, height }, radius) {
-  const output = createRaster({ width: height, height: width });
+  const output = new Float32Array(values.length);
   const sampleWeight = 1 / (2 * radius + 1);
   for (let y = 0; y < height; y++) {
     const first = y * width;
     const last = first + width - 1;
     let sum = 0;
     for (let x = -radius; x <= radius; x++) sum += values[clampValue(first + x, first, last)];
-    for (let x = 0; x < width; x++) {
-      output.values[x * height + y] = sum * sampleWeight;
-      sum += values[Math.min(first + x + radius + 1, last)];
-      sum -= values[Math.max(first + x - radius, first)];
+    for (let index = first, target = y; index <= last; index++, target += height) {
+      output[target] = sum * sampleWeight;
+      sum += values[Math.min(index + radius + 1, last)] - values[Math.max(index - radius, first)];
     }
   }
-  return output;
+  return { values: output, width: height, height: width };
 }
 
 /**

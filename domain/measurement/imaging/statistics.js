@@ -1,6 +1,6 @@
 /** Ratio of the standard deviation of a normal distribution to its median absolute deviation. */
 const SIGMA_PER_MEDIAN_DEVIATION = 1.4826;
-const MAX_SAMPLE_COUNT = 1000;
+const MAX_SAMPLE_COUNT = 500;
 
 /**
  * @param {ArrayLike<number>} values
