@@ -1,17 +1,15 @@
 import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 
-import { signIn } from '../support/app.js';
+import { signIn, SUBSCRIBER } from '../support/app.js';
 import {
   openComparison,
   openLedger,
   pressVerify,
-  shareFrom,
+  downloadSharedFile,
   tamperWithEntry,
 } from '../support/record.js';
 import { signInWithTattoo } from '../support/tattoos.js';
-
-const SUBSCRIBER = { email: 'subscriber@example.com' };
 
 test('acceptance check 7: Verify shows "Broken at entry 2" after its row is changed', async ({
   page,
@@ -32,7 +30,7 @@ test('acceptance check 10: Export shares one image that holds both photos', asyn
   await signIn(page, SUBSCRIBER);
   await openComparison(page, 'Forearm peonies');
 
-  const download = await shareFrom(page, 'Export');
+  const download = await downloadSharedFile(page, 'Export');
 
   const image = sharp(await download.path());
   expect(await image.metadata()).toMatchObject({ format: 'jpeg', width: 1080, height: 1080 });

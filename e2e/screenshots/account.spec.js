@@ -9,7 +9,14 @@ import {
 } from '../../server/dev/demo/demoApi.js';
 import { renderTattooPhoto } from '../../server/dev/demo/renderTattooPhoto.js';
 import { fillField, getButton, openSettings, setBillingOutcome } from '../support/account.js';
-import { createAccount, createEmail, getApiUrl, openApp, signIn } from '../support/app.js';
+import {
+  createAccount,
+  createEmail,
+  getApiUrl,
+  openApp,
+  signIn,
+  submitSignIn,
+} from '../support/app.js';
 import { captureScreen, captureState } from '../support/captureScreen.js';
 import { capturePhoto } from '../support/captureSteps.js';
 import { openTattoo, signInWithTattoo } from '../support/tattoos.js';
@@ -42,11 +49,7 @@ test('welcome', async ({ page }) => {
 test('disclaimer', async ({ page }) => {
   const credentials = { apiUrl: getApiUrl(), email: createEmail(), password: DEMO_PASSWORD };
   await authenticateAccount(credentials, '/auth/register');
-  await openApp(page);
-  await page.getByRole('radio', { name: 'I have an account' }).click();
-  await fillField(page, 'Email', credentials.email);
-  await fillField(page, 'Password', DEMO_PASSWORD);
-  await getButton(page, 'Sign in').click();
+  await submitSignIn(page, credentials);
   await captureState(page, 'disclaimer', 'Before you start');
 });
 

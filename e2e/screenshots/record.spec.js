@@ -3,19 +3,16 @@ import fs from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 
 import { getButton } from '../support/account.js';
-import { signIn } from '../support/app.js';
+import { signIn, SUBSCRIBER } from '../support/app.js';
 import { captureScreen, captureState } from '../support/captureScreen.js';
 import {
   openComparison,
   openLedger,
   pressVerify,
-  shareFrom,
+  downloadSharedFile,
   tamperWithEntry,
 } from '../support/record.js';
-import { chooseOption, openTattoo, signInWithTattoo } from '../support/tattoos.js';
-
-const SUBSCRIBER = { email: 'subscriber@example.com' };
-const LONG_NAME = 'Mountains and compass from the road trip';
+import { chooseOption, LONG_NAME, openTattoo, signInWithTattoo } from '../support/tattoos.js';
 
 async function captureComparison(page, name) {
   await expect(page.getByRole('img', { name: /^(Before|After),/ }).locator('img')).toHaveCount(2);
@@ -32,7 +29,7 @@ test('before and after', async ({ page }) => {
   await chooseOption(page, 'Side by side');
   await captureComparison(page, 'before-after-side-by-side');
 
-  await (await shareFrom(page, 'Export')).saveAs('screenshots/before-after-export.jpg');
+  await (await downloadSharedFile(page, 'Export')).saveAs('screenshots/before-after-export.jpg');
 });
 
 test('before and after without its photos', async ({ page }) => {
@@ -111,7 +108,7 @@ test('aftercare without a tattoo', async ({ page }) => {
 test('report', async ({ page }) => {
   await signIn(page, SUBSCRIBER);
   await openTattoo(page, 'Forearm peonies');
-  const download = await shareFrom(page, /^PDF report/);
+  const download = await downloadSharedFile(page, /^PDF report/);
 
   await page.setContent(await fs.readFile(await download.path(), 'utf8'));
   await page.pdf({ path: 'screenshots/report.pdf', format: 'Letter' });

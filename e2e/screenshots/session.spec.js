@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { fillField, getButton } from '../support/account.js';
-import { signIn } from '../support/app.js';
+import { signIn, SUBSCRIBER } from '../support/app.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { capturePhoto } from '../support/captureSteps.js';
 import { openTattoo, signInWithTattoo } from '../support/tattoos.js';
@@ -14,7 +14,7 @@ async function openSession(page, title) {
 }
 
 test('session: measured', async ({ page }) => {
-  await signIn(page, { email: 'subscriber@example.com' });
+  await signIn(page, SUBSCRIBER);
   await openTattoo(page, 'Forearm peonies');
   await openSession(page, 'Session 8');
   await captureScreen(page, 'session');
@@ -38,7 +38,7 @@ test('session: measured', async ({ page }) => {
 });
 
 test('session: healing', async ({ page }) => {
-  await signIn(page, { email: 'subscriber@example.com' });
+  await signIn(page, SUBSCRIBER);
   await openTattoo(page, 'Swallow');
   await getButton(page, /, Still healing$/).click();
   await expect(page.getByRole('img', { name: /^Photo from/ })).toBeVisible();

@@ -2,19 +2,10 @@ import { expect, test } from '@playwright/test';
 
 import { sendRequest } from '../../server/dev/demo/apiClient.js';
 import { fillField, getButton } from '../support/account.js';
-import { createAccount, getApiUrl, signIn } from '../support/app.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { createAccount, getApiUrl, signIn, SUBSCRIBER } from '../support/app.js';
+import { captureScreen, captureState } from '../support/captureScreen.js';
 import { reachDetails } from '../support/captureSteps.js';
-import { chooseOption, openTattoo, signInWithTattoo } from '../support/tattoos.js';
-
-const SUBSCRIBER = { email: 'subscriber@example.com' };
-const LONG_NAME = 'Mountains and compass from the road trip';
-
-async function captureState(page, name, text) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await page.waitForLoadState('networkidle');
-  await captureScreen(page, name);
-}
+import { chooseOption, LONG_NAME, openTattoo, signInWithTattoo } from '../support/tattoos.js';
 
 const scrollToTop = (locator) =>
   locator.evaluate((element) => {

@@ -5,6 +5,10 @@ import { expect } from '@playwright/test';
 import { runWithClient } from '../../server/config/databaseSetup.js';
 import { DEMO_PASSWORD } from '../../server/dev/demo/demoAccounts.js';
 import { registerAccount } from '../../server/dev/demo/demoApi.js';
+import { fillField } from './account.js';
+
+/** A demo account, which tests only read. */
+export const SUBSCRIBER = { email: 'subscriber@example.com' };
 
 export const getApiUrl = () => process.env.E2E_API_URL;
 
@@ -21,12 +25,16 @@ export async function openApp(page) {
   await page.goto(`${process.env.E2E_APP_URL}/?apiPort=${new URL(getApiUrl()).port}`);
 }
 
-export async function signIn(page, { email, password = DEMO_PASSWORD }) {
+export async function submitSignIn(page, { email, password = DEMO_PASSWORD }) {
   await openApp(page);
   await page.getByRole('radio', { name: 'I have an account' }).click();
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+}
+
+export async function signIn(page, credentials) {
+  await submitSignIn(page, credentials);
   await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
 }
 

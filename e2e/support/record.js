@@ -28,7 +28,7 @@ export function tamperWithEntry(tattooId, seq) {
 }
 
 /** Presses a button and resolves to the download that stands in for the share sheet. */
-export async function shareFrom(page, buttonName) {
+export async function downloadSharedFile(page, buttonName) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     getButton(page, buttonName).click(),

@@ -3,6 +3,9 @@ import { expect } from '@playwright/test';
 import { grantSubscription, seedTattoo } from '../../server/dev/demo/demoApi.js';
 import { createAccount, signIn } from './app.js';
 
+/** The demo subscriber's tattoo whose name has the maximum length. */
+export const LONG_NAME = 'Mountains and compass from the road trip';
+
 export const chooseOption = (page, name) => page.getByRole('radio', { name }).click();
 
 export async function openTattoo(page, name) {

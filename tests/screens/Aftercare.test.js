@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addDays } from '../../domain/calendarDate';
 import { getToday } from '../../src/utils/dates';
 import { renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 
 const getRelativeDate = (dayOffset) => addDays(getToday(), dayOffset);
 const createTreatedTattoo = (name, daysAgo) => ({
@@ -20,19 +21,16 @@ async function openAftercare(tattoos) {
   return app;
 }
 
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
-
 const expectReminderDates = ({ reminders }, dates) =>
   waitFor(() =>
     expect(reminders.replaceReminders.mock.lastCall[0].map(({ date }) => date)).toEqual(dates),
   );
 
 async function saveVisitDate(date) {
-  await pressButton(/^Add your next visit/);
-  await pressButton(/^Appointment date/);
+  await pressControl(/^Add your next visit/);
+  await pressControl(/^Appointment date/);
   fireEvent(screen.UNSAFE_getByType('DatePicker'), 'change', date);
-  await pressButton('Save date');
+  await pressControl('Save date');
 }
 
 describe('the healing tracker', () => {
@@ -46,7 +44,7 @@ describe('the healing tracker', () => {
   it('switches to another tattoo', async () => {
     await openAftercare([createTreatedTattoo('Rose', 50), createTreatedTattoo('Moth', 3)]);
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Rose' }));
+    await pressControl('Rose', 'radio');
 
     expect(screen.getByText('50 days since your last treatment')).toBeOnTheScreen();
   });
@@ -75,7 +73,7 @@ describe('the next visit', () => {
   it('does not ask for permission until a date is set', async () => {
     const { adapters } = await openAftercare([BOOKED_TATTOO]);
 
-    await pressButton(/^Next visit in/);
+    await pressControl(/^Next visit in/);
 
     expect(adapters.reminders.requestPermission).not.toHaveBeenCalled();
   });
@@ -108,7 +106,7 @@ describe('the next visit', () => {
     await saveVisitDate(getRelativeDate(1));
     await screen.findByText('Next visit tomorrow');
 
-    await pressButton(/^Reminders are off/);
+    await pressControl(/^Reminders are off/);
 
     expect(adapters.openSystemSettings).toHaveBeenCalledTimes(1);
   });
@@ -122,8 +120,8 @@ describe('the next visit', () => {
   it('cancels the reminders when the date is removed', async () => {
     const { adapters } = await openAftercare([BOOKED_TATTOO]);
 
-    await pressButton(/^Next visit in/);
-    await pressButton('Remove date');
+    await pressControl(/^Next visit in/);
+    await pressControl('Remove date');
 
     await expectReminderDates(adapters, []);
   });

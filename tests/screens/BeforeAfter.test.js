@@ -8,6 +8,7 @@ import { captureRef } from 'react-native-view-shot';
 
 import { createErrorResponse } from '../support/createTestDevice';
 import { renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => '/tmp/shot.jpg') }));
 // The icon renders whenever the divider does, so its calls count the divider's renders.
@@ -28,6 +29,7 @@ async function openComparison({ sessions = SESSIONS, isPro = true, sessionIndex 
   return app;
 }
 
+/** `pressControl` would wait for the export, which ends only after the test displays its photos. */
 const pressExport = () => fireEvent.press(screen.getByRole('button', { name: 'Export' }));
 const findExportPhoto = (side) => screen.findByTestId(`export-${side}`, HIDDEN);
 const waitForFrame = () => act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
@@ -57,7 +59,7 @@ describe('choosing a session', () => {
   it('compares the session whose thumbnail is pressed', async () => {
     await openComparison();
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Session 1, Mar 3, 2025, 40.0% faded' }));
+    await pressControl('Session 1, Mar 3, 2025, 40.0% faded', 'radio');
 
     expect(await screen.findByRole('img', { name: 'After, Mar 3, 2025' })).toBeOnTheScreen();
     expect(screen.getByText('1 session in 8 weeks')).toBeOnTheScreen();
@@ -148,7 +150,7 @@ describe('the divider', () => {
   it('is absent side by side', async () => {
     await openComparison();
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Side by side' }));
+    await pressControl('Side by side', 'radio');
 
     expect(screen.queryByRole('adjustable')).toBeNull();
     expect(screen.getAllByRole('img', { name: /^(Before|After),/ })).toHaveLength(2);
@@ -215,7 +217,7 @@ describe('export', () => {
   it('leads a free user to the Paywall', async () => {
     const { navigation } = await openComparison({ isPro: false });
 
-    await act(async () => pressExport());
+    await pressControl('Export');
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'Paywall',

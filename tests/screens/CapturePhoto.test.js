@@ -7,10 +7,10 @@ import { MeasurementBox } from '../../src/components/MeasurementBox';
 import {
   getRouteName,
   pickFromGallery,
-  pressButton,
   reachDetails,
   renderCapture,
 } from '../support/renderCapture';
+import { pressControl } from '../support/userActions';
 
 jest.mock('../../src/components/MeasurementBox', () => {
   const actual = jest.requireActual('../../src/components/MeasurementBox');
@@ -27,12 +27,12 @@ describe('permissions', () => {
   it('acceptance check 11: with the camera denied, the settings prompt appears and the gallery pick works', async () => {
     const { server, adapters } = await renderCapture({ phone: { isCameraGranted: false } });
     expect(await screen.findByText('Allow camera in settings')).toBeOnTheScreen();
-    await pressButton('Open settings');
+    await pressControl('Open settings');
     expect(adapters.openSystemSettings).toHaveBeenCalledTimes(1);
 
     await pickFromGallery();
-    await pressButton('Continue');
-    await pressButton('Save photo');
+    await pressControl('Continue');
+    await pressControl('Save photo');
     await waitFor(() => expect(server.rows.sessions[1]?.status).toBe('done'));
   });
 
@@ -70,7 +70,7 @@ describe('the camera', () => {
       width: 300,
       height: 400,
     });
-    await pressButton('Take photo');
+    await pressControl('Take photo');
     expect(adapters.photoProcessing.convertCameraShot.mock.calls[0][1].aspectRatio).toBe(0.75);
   });
 
@@ -92,17 +92,37 @@ describe('the camera', () => {
 
   it('mirrors the overlay with the front camera’s preview', async () => {
     await renderCapture();
-    await pressButton('Switch to front camera');
+    await pressControl('Switch to front camera');
     expect(screen.getByTestId('camera').props.facing).toBe('front');
     expect(await screen.findByTestId('baseline-overlay')).toHaveStyle({
       transform: [{ scaleX: -1 }],
     });
   });
 
+  it('switches cameras in one view, since a closing view unbinds every camera on Android', async () => {
+    await renderCapture();
+    const camera = await screen.findByTestId('camera');
+    await pressControl('Switch to front camera');
+    expect(screen.getByTestId('camera') === camera).toBe(true);
+  });
+
+  it('keeps the shutter enabled after a switch, which iOS does not report', async () => {
+    await renderCapture();
+    await pressControl('Switch to front camera');
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  it('rotates the shot of an upside-down phone back to the preview', async () => {
+    const takePicture = async () => ({ uri: 'file:///cache/shot.jpg', exif: { Orientation: 8 } });
+    const { adapters } = await renderCapture({ phone: { takePicture } });
+    await pressControl('Take photo');
+    expect(adapters.photoProcessing.convertCameraShot.mock.calls[0][1].portraitDeg).toBe(180);
+  });
+
   it('counts the self-timer down and then shoots', async () => {
     const { phone } = await renderCapture();
-    await pressButton('Self-timer: off');
-    await pressButton('Take photo');
+    await pressControl('Self-timer: off');
+    await pressControl('Take photo');
     expect(screen.getByText(/^[123]$/)).toBeOnTheScreen();
     await findBoxes();
     expect(phone.takePicture).toHaveBeenCalledTimes(1);
@@ -110,10 +130,10 @@ describe('the camera', () => {
 
   it('stops the countdown when the self-timer is canceled', async () => {
     const { phone } = await renderCapture();
-    await pressButton('Self-timer: off');
-    await pressButton('Self-timer: 3 seconds');
-    await pressButton('Take photo');
-    await pressButton('Cancel timer');
+    await pressControl('Self-timer: off');
+    await pressControl('Self-timer: 3 seconds');
+    await pressControl('Take photo');
+    await pressControl('Cancel timer');
     expect(screen.queryByText(/^\d+$/)).toBeNull();
     expect(phone.takePicture).not.toHaveBeenCalled();
   });
@@ -122,21 +142,21 @@ describe('the camera', () => {
     await renderCapture();
     fireEvent(await screen.findByTestId('camera'), 'mountError', { message: 'In use' });
     expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
-    await pressButton('Try again');
+    await pressControl('Try again');
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
   it('says so when a shot fails', async () => {
     await renderCapture({ phone: { takePicture: () => Promise.reject(new Error('Interrupted')) } });
-    await pressButton('Take photo');
+    await pressControl('Take photo');
     expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t take that photo/);
   });
 
   it('converts the same shot again after the conversion failed', async () => {
     const { adapters, phone } = await renderCapture();
     adapters.photoProcessing.convertCameraShot.mockRejectedValueOnce(new Error('Disk full'));
-    await pressButton('Take photo');
-    await pressButton('Prepare it again');
+    await pressControl('Take photo');
+    await pressControl('Prepare it again');
     await findBoxes();
     expect(phone.takePicture).toHaveBeenCalledTimes(1);
   });
@@ -146,7 +166,7 @@ describe('the gallery', () => {
   it('prefills the visit date from the photo', async () => {
     await renderCapture();
     await pickFromGallery({ DateTimeOriginal: '2025:03:04 23:30:00' });
-    await pressButton('Continue');
+    await pressControl('Continue');
     expect(await screen.findByLabelText('Visit date: Tue, Mar 4, 2025')).toBeOnTheScreen();
   });
 
@@ -176,7 +196,7 @@ describe('the boxes', () => {
 
   async function renderBoxes(options) {
     const app = await renderCapture(options);
-    await pressButton('Take photo');
+    await pressControl('Take photo');
     await findBoxes();
     await act(async () => layOutFrame(300, 400));
     return app;
@@ -224,9 +244,9 @@ describe('the boxes', () => {
 
   it('save the flipped photo after a flip', async () => {
     const { server } = await renderBoxes();
-    await pressButton('Flip photo');
-    await pressButton('Continue');
-    await pressButton('Save photo');
+    await pressControl('Flip photo');
+    await pressControl('Continue');
+    await pressControl('Save photo');
     await waitFor(() => expect(server.rows.photos).toHaveLength(2));
     expect(Buffer.from(server.rows.photos[1].bytes).toString('latin1')).toContain('cache/2.jpg');
   });
@@ -237,18 +257,18 @@ describe('the on-device check', () => {
 
   it('offers a retake when the baseline shows no ink', async () => {
     await renderCapture(BARE_SKIN);
-    await pressButton('Take photo');
-    await pressButton('Continue');
+    await pressControl('Take photo');
+    await pressControl('Continue');
     expect(await screen.findByText(/too faint/)).toBeOnTheScreen();
-    await pressButton('Retake photo');
+    await pressControl('Retake photo');
     expect(await screen.findByTestId('camera')).toBeOnTheScreen();
   });
 
   it('lets the user keep the photo anyway', async () => {
     await renderCapture(BARE_SKIN);
-    await pressButton('Take photo');
-    await pressButton('Continue');
-    await pressButton('Keep it anyway');
+    await pressControl('Take photo');
+    await pressControl('Continue');
+    await pressControl('Keep it anyway');
     expect(screen.getByLabelText('Step 3 of 3: Details')).toBeOnTheScreen();
   });
 
@@ -263,19 +283,19 @@ describe('the on-device check', () => {
 describe('an unsaved photo', () => {
   it('is still there after going back to the camera', async () => {
     await renderCapture();
-    await pressButton('Take photo');
-    await pressButton('Back');
-    await pressButton('Keep the last photo');
+    await pressControl('Take photo');
+    await pressControl('Back');
+    await pressControl('Keep the last photo');
     expect(await findBoxes()).toBeOnTheScreen();
   });
 
   it('is discarded only after a question', async () => {
     const { navigation } = await renderCapture();
-    await pressButton('Take photo');
-    await pressButton('Back');
-    await pressButton('Close');
+    await pressControl('Take photo');
+    await pressControl('Back');
+    await pressControl('Close');
     expect(getRouteName(navigation)).toBe('Capture');
-    await pressButton('Discard');
+    await pressControl('Discard');
     expect(getRouteName(navigation)).toBe('TattooList');
   });
 

@@ -9,12 +9,11 @@ import {
 import {
   chooseVisitDate,
   getRouteName,
-  pressButton,
   reachDetails,
   renderCapture,
   restartApp,
-  typeText,
 } from '../support/renderCapture';
+import { fillFields, pressControl } from '../support/userActions';
 
 const listPayloads = (server) => server.rows.entries.map(({ payload }) => JSON.parse(payload));
 const waitForEntryKinds = (server, kinds) =>
@@ -23,9 +22,9 @@ const waitForEntryKinds = (server, kinds) =>
 describe('saving a capture', () => {
   it('saves the first photo as the baseline and opens the tattoo', async () => {
     const { server, navigation } = await renderCapture({ sessions: [] });
-    await pressButton('Take photo');
-    await pressButton('Continue');
-    await pressButton('Save photo');
+    await pressControl('Take photo');
+    await pressControl('Continue');
+    await pressControl('Save photo');
     await waitForEntryKinds(server, ['baseline']);
     expect(getRouteName(navigation)).toBe('TattooDetail');
   });
@@ -34,12 +33,12 @@ describe('saving a capture', () => {
     const { server } = await renderCapture();
     await reachDetails();
     await chooseVisitDate('2025-03-03');
-    await pressButton('Treatments: increase');
-    await act(async () => fireEvent(screen.getByLabelText('Still healing'), 'valueChange', true));
-    await typeText('Clinic note', ' Stung a bit 🙂 ');
-    await typeText('Laser settings (optional)', '1064 nm');
-    await typeText('Price (optional)', '1.200,50');
-    await pressButton('Save photo');
+    await pressControl('Treatments: increase');
+    await pressControl(/^Still healing/, 'switch');
+    await fillFields({ 'Clinic note': ' Stung a bit 🙂 ' });
+    await fillFields({ 'Laser settings (optional)': '1064 nm' });
+    await fillFields({ 'Price (optional)': '1.200,50' });
+    await pressControl('Save photo');
     await waitForEntryKinds(server, ['baseline', 'session']);
     expect(listPayloads(server)[1]).toMatchObject({
       visitDate: '2025-03-03',
@@ -54,10 +53,10 @@ describe('saving a capture', () => {
   it('reads the price in the currency that was chosen', async () => {
     const { server } = await renderCapture();
     await reachDetails();
-    await typeText('Price (optional)', '15.000');
-    await pressButton('Currency: EUR');
+    await fillFields({ 'Price (optional)': '15.000' });
+    await pressControl('Currency: EUR');
     await act(async () => fireEvent.press(screen.getByLabelText('JPY. Japanese yen')));
-    await pressButton('Save photo');
+    await pressControl('Save photo');
     await waitForEntryKinds(server, ['baseline', 'session']);
     expect(listPayloads(server)[1].cost).toEqual({ amountMinor: 15000, currency: 'JPY' });
   });
@@ -65,8 +64,8 @@ describe('saving a capture', () => {
   it('asks what an ambiguous price means', async () => {
     await renderCapture();
     await reachDetails();
-    await typeText('Price (optional)', '1,200');
-    await pressButton('Save photo');
+    await fillFields({ 'Price (optional)': '1,200' });
+    await pressControl('Save photo');
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Is that 1200 or 1,20? Type it one of those ways.',
     );
@@ -76,7 +75,7 @@ describe('saving a capture', () => {
     await renderCapture();
     await reachDetails();
     notificationAsync.mockClear();
-    await pressButton('Save photo');
+    await pressControl('Save photo');
     await waitFor(() => expect(notificationAsync.mock.calls).toEqual([['success']]));
   });
 
@@ -84,7 +83,7 @@ describe('saving a capture', () => {
     const { adapters, server } = await renderCapture();
     await act(async () => adapters.connectivity.setOnline(false));
     await reachDetails();
-    await pressButton('Save photo');
+    await pressControl('Save photo');
     expect(await screen.findByLabelText(/^Session 1, .*Waiting to upload$/)).toBeOnTheScreen();
     expect(server.rows.sessions).toHaveLength(1);
 
@@ -98,18 +97,18 @@ describe('keeping the photo', () => {
     const { adapters, server } = await renderCapture();
     await reachDetails();
     jest.spyOn(adapters.keyValueStorage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
-    await pressButton('Save photo');
+    await pressControl('Save photo');
     expect(await screen.findByRole('alert')).toHaveTextContent(/Free up some space/);
-    await pressButton('Save photo');
+    await pressControl('Save photo');
     await waitForEntryKinds(server, ['baseline', 'session']);
   });
 
   it('keeps typed details after going back a step', async () => {
     await renderCapture();
     await reachDetails();
-    await typeText('Clinic note', 'Numbing cream helped');
-    await pressButton('Back');
-    await pressButton('Continue');
+    await fillFields({ 'Clinic note': 'Numbing cream helped' });
+    await pressControl('Back');
+    await pressControl('Continue');
     expect(await screen.findByDisplayValue('Numbing cream helped')).toBeOnTheScreen();
   });
 
@@ -117,7 +116,7 @@ describe('keeping the photo', () => {
     const app = await renderCapture();
     await reachDetails();
     await restartApp(app, ['Capture', { tattooId: app.tattooId }]);
-    await pressButton('Use this photo');
+    await pressControl('Use this photo');
     expect(screen.getByLabelText('Step 2 of 3: Boxes')).toBeOnTheScreen();
   });
 
@@ -127,7 +126,7 @@ describe('keeping the photo', () => {
       [...adapters.keyValueStorage.rows.keys()].filter((key) => key.includes('draft'));
     await reachDetails();
     expect(listDraftKeys()).toHaveLength(1);
-    await pressButton('Save photo');
+    await pressControl('Save photo');
     await waitFor(() => expect(listDraftKeys()).toEqual([]));
   });
 
@@ -137,12 +136,12 @@ describe('keeping the photo', () => {
       createErrorResponse(400, 'limit_exceeded', 'Too many photos.'),
     );
     await reachDetails();
-    await pressButton('Save photo');
-    await pressButton(/^Unsent photo, /);
+    await pressControl('Save photo');
+    await pressControl(/^Unsent photo, /);
     expect(screen.getByRole('alert')).toHaveTextContent(/Too many photos/);
 
     server.setInterceptor((_request, respondNormally) => respondNormally());
-    await pressButton('Try again');
+    await pressControl('Try again');
     await waitForEntryKinds(server, ['baseline', 'session']);
   });
 
@@ -152,10 +151,10 @@ describe('keeping the photo', () => {
       createErrorResponse(400, 'limit_exceeded', 'Too many photos.'),
     );
     await reachDetails();
-    await pressButton('Save photo');
-    await pressButton(/^Unsent photo, /);
-    await pressButton('Discard');
-    await pressButton('Discard photo');
+    await pressControl('Save photo');
+    await pressControl(/^Unsent photo, /);
+    await pressControl('Discard');
+    await pressControl('Discard photo');
     await waitFor(() => expect(getRouteName(navigation)).toBe('TattooDetail'));
     expect(screen.queryByText('Unsent photo')).toBeNull();
   });
@@ -166,9 +165,9 @@ describe('photos out of order', () => {
     const { server } = await renderCapture();
     await reachDetails();
     await chooseVisitDate('2024-06-01');
-    await pressButton('Save photo');
-    await pressButton('Treatments between: increase');
-    await pressButton('Make it the first photo');
+    await pressControl('Save photo');
+    await pressControl('Treatments between: increase');
+    await pressControl('Make it the first photo');
     await waitForEntryKinds(server, ['baseline', 'session', 'correction']);
     expect(listPayloads(server).slice(1)).toMatchObject([
       { visitDate: '2025-01-06', treatmentCount: 2 },
@@ -183,8 +182,8 @@ describe('photos out of order', () => {
     const { server } = await renderCapture({ sessions: [{}, { fadePct: 60, treatmentCount: 3 }] });
     await reachDetails();
     await chooseVisitDate('2025-02-01');
-    await pressButton('Save photo');
-    await pressButton(answer);
+    await pressControl('Save photo');
+    await pressControl(answer);
     await waitFor(() =>
       expect(server.rows.sessions.map(({ treatmentCount }) => treatmentCount)).toEqual(
         expectedCounts,
@@ -211,7 +210,7 @@ describe('after a lapse', () => {
       ],
     });
     await reachDetails();
-    await pressButton('Save photo');
+    await pressControl('Save photo');
     await waitForEntryKinds(server, ['baseline', 'baseline', 'session', 'correction']);
     const [original, correction] = listPayloads(server).slice(2);
     expect(correction).toMatchObject({ note: 'Kept', visitDate: '2025-03-03' });
@@ -228,7 +227,7 @@ describe('after a lapse', () => {
     });
     const nativeEvent = { actionName: 'moveDown' };
     fireEvent(await screen.findByLabelText('Skin box'), 'accessibilityAction', { nativeEvent });
-    await pressButton('Save boxes');
+    await pressControl('Save boxes');
     await waitForEntryKinds(server, ['baseline', 'baseline', 'session', 'correction']);
     const [original, correction] = listPayloads(server).slice(2);
     expect(correction).toMatchObject({ photoKey: original.photoKey, skinRect: { y: 0.79 } });

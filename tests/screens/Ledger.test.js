@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 
 import { renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 
 async function openLedger(sessions = [{}, { fadePct: 40, note: 'Sore' }, { fadePct: 64 }]) {
   const app = await renderApp({
@@ -12,7 +13,6 @@ async function openLedger(sessions = [{}, { fadePct: 40, note: 'Sore' }, { fadeP
   return app;
 }
 
-const pressVerify = () => fireEvent.press(screen.getByRole('button', { name: 'Verify' }));
 const getEntry = (seq) => screen.getByRole('button', { name: new RegExp(`^Entry ${seq},`) });
 
 beforeEach(() => notificationAsync.mockClear());
@@ -29,7 +29,7 @@ it('lists an entry with its kind, result and short hash', async () => {
 it('opens an entry to what it recorded and its full hash', async () => {
   const { server } = await openLedger();
 
-  fireEvent.press(getEntry(2));
+  await pressControl(/^Entry 2,/);
 
   expect(screen.getByText('Sore')).toBeOnTheScreen();
   expect(screen.getByText(server.rows.entries[1].hash.match(/.{8}/g).join(' '))).toBeOnTheScreen();
@@ -38,7 +38,7 @@ it('opens an entry to what it recorded and its full hash', async () => {
 it('says Intact, with success haptics, for an untouched chain', async () => {
   await openLedger();
 
-  pressVerify();
+  await pressControl('Verify');
 
   expect(await screen.findByText('Intact')).toBeOnTheScreen();
   expect(screen.getByText(/^Checked 3 entries and 3 photos\./)).toBeOnTheScreen();
@@ -50,7 +50,7 @@ it('acceptance check 7: Verify shows "Broken at entry 2" after its payload is ch
   const row = server.rows.entries[1];
   row.payload = row.payload.replace('Sore', 'Fine');
 
-  pressVerify();
+  await pressControl('Verify');
 
   expect(await screen.findByText('Broken at entry 2')).toBeOnTheScreen();
   expect(screen.getByText('This entry was changed after it was recorded.')).toBeOnTheScreen();
@@ -61,10 +61,10 @@ it('acceptance check 7: Verify shows "Broken at entry 2" after its payload is ch
 it('lists and opens an entry whose payload is no longer JSON', async () => {
   const { server } = await openLedger();
   server.rows.entries[1].payload = '{"kind":';
-  pressVerify();
+  await pressControl('Verify');
   await screen.findByText('Broken at entry 2');
 
-  fireEvent.press(getEntry(2));
+  await pressControl(/^Entry 2,/);
 
   expect(screen.getByText(/can’t be read\.\sRecorded/)).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ it('reports a removed last entry without marking another one', async () => {
   const { server } = await openLedger();
   server.rows.entries.pop();
 
-  pressVerify();
+  await pressControl('Verify');
 
   expect(await screen.findByText('Broken at entry 3')).toBeOnTheScreen();
   expect(screen.queryByText('Broken here')).toBeNull();
@@ -83,7 +83,7 @@ it('says Couldn’t verify, not Broken, while offline', async () => {
   const { adapters } = await openLedger();
   await act(async () => adapters.connectivity.setOnline(false));
 
-  pressVerify();
+  await pressControl('Verify');
 
   expect(await screen.findByText('Couldn’t verify')).toBeOnTheScreen();
 });

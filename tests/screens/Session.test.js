@@ -1,13 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listEntryKinds } from '../support/createTestDevice';
-import {
-  chooseVisitDate,
-  getRouteName,
-  pressButton,
-  renderCapture,
-  typeText,
-} from '../support/renderCapture';
+import { chooseVisitDate, getRouteName, renderCapture } from '../support/renderCapture';
+import { fillFields, pressControl } from '../support/userActions';
 
 const SESSIONS = [
   {},
@@ -45,13 +40,13 @@ describe('Session', () => {
     await renderSession(1);
     const queryInkLabel = () => screen.queryByText('Ink', { includeHiddenElements: true });
     expect(queryInkLabel()).toBeNull();
-    await pressButton('Show boxes');
+    await pressControl('Show boxes');
     expect(queryInkLabel()).toBeOnTheScreen();
   });
 
   it('compares this session with the baseline', async () => {
     const { navigation, tattooId, sessionIds } = await renderSession(1);
-    await pressButton('Compare with first photo');
+    await pressControl('Compare with first photo');
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'BeforeAfter',
       params: { tattooId, sessionId: sessionIds[1] },
@@ -77,8 +72,8 @@ describe('Session', () => {
 
   it('moves a removed session’s treatment to the next one', async () => {
     const { server, navigation } = await renderSession(1);
-    await pressButton('Remove session');
-    await pressButton('Remove');
+    await pressControl('Remove session');
+    await pressControl('Remove');
     await waitFor(() => expect(listEntryKinds(server).slice(4)).toEqual(['void', 'correction']));
     expect(JSON.parse(server.rows.entries[5].payload).treatmentCount).toBe(2);
     expect(getRouteName(navigation)).toBe('TattooList');
@@ -86,9 +81,9 @@ describe('Session', () => {
 
   it('leaves the next session alone when the treatment should not count', async () => {
     const { server } = await renderSession(1);
-    await pressButton('Remove session');
+    await pressControl('Remove session');
     fireEvent.press(screen.getByLabelText(/^Still count 1 treatment/));
-    await pressButton('Remove');
+    await pressControl('Remove');
     await waitFor(() => expect(listEntryKinds(server).slice(4)).toEqual(['void']));
   });
 });
@@ -96,7 +91,7 @@ describe('Session', () => {
 describe('SessionEdit', () => {
   async function renderEdit() {
     const app = await renderSession(1, SESSIONS.slice(0, 2));
-    await pressButton('Edit details');
+    await pressControl('Edit details');
     return app;
   }
 
@@ -104,8 +99,8 @@ describe('SessionEdit', () => {
     const { server, openScreen, tattooId } = await renderEdit();
     const listHashes = () => server.rows.entries.map(({ hash }) => hash);
     const earlierHashes = listHashes();
-    await typeText('Clinic note', 'Healed well');
-    await pressButton('Save changes');
+    await fillFields({ 'Clinic note': 'Healed well' });
+    await pressControl('Save changes');
     await waitFor(() =>
       expect(listEntryKinds(server)).toEqual(['baseline', 'session', 'correction']),
     );
@@ -114,13 +109,13 @@ describe('SessionEdit', () => {
 
     await openScreen('Ledger', { tattooId });
     expect(await screen.findByLabelText(/^Entry 3, .*Correction/)).toBeOnTheScreen();
-    await pressButton('Verify');
+    await pressControl('Verify');
     expect(await screen.findByText('Intact')).toBeOnTheScreen();
   });
 
   it('adds no entry when nothing changed', async () => {
     const { server, navigation } = await renderEdit();
-    await pressButton('Save changes');
+    await pressControl('Save changes');
     expect(getRouteName(navigation)).toBe('Session');
     expect(listEntryKinds(server)).toEqual(['baseline', 'session']);
   });
@@ -128,7 +123,7 @@ describe('SessionEdit', () => {
   it('refuses a date before the baseline', async () => {
     await renderEdit();
     await chooseVisitDate('2024-12-31');
-    await pressButton('Save changes');
+    await pressControl('Save changes');
     expect(screen.getByRole('alert')).toHaveTextContent(
       'The visit date can’t be before your first photo.',
     );
@@ -136,8 +131,8 @@ describe('SessionEdit', () => {
 
   it('asks before leaving with unsaved changes', async () => {
     await renderEdit();
-    await typeText('Clinic note', 'Half a thought');
-    await pressButton('Back');
+    await fillFields({ 'Clinic note': 'Half a thought' });
+    await pressControl('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 });

@@ -6,6 +6,7 @@ import { App } from '../../App';
 import { createClient } from '../../src/stores/createClient';
 import { createTestPhoto } from '../support/createTestPhoto';
 import { renderApp } from '../support/renderApp';
+import { renderTattooDetail } from '../support/renderTattooDetail';
 import { expectText, fillFields, pressControl } from '../support/userActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -44,7 +45,7 @@ describe('preferences', () => {
 
   test('nothing vibrates with haptics off', async () => {
     await renderSettings();
-    await act(async () => fireEvent(screen.getByLabelText('Haptics'), 'valueChange', false));
+    await pressControl(/^Haptics/, 'switch');
     Haptics.selectionAsync.mockClear();
     await pressControl('Dark', 'radio');
     expect(Haptics.selectionAsync).not.toHaveBeenCalled();
@@ -106,20 +107,14 @@ describe('the recovery code', () => {
 });
 
 describe('the recovery code offer', () => {
-  const renderTattooDetail = () =>
-    renderApp({
-      account: { tattoos: [{ sessions: [{}] }] },
-      route: ({ tattoos }) => ['TattooDetail', { tattooId: tattoos[0].id }],
-    });
-
   test('leads to the code', async () => {
-    const { navigation } = await renderTattooDetail();
+    const { navigation } = await renderTattooDetail({ sessions: [{}] });
     await pressControl('Get my code');
     expect(navigation.getCurrentRoute().name).toBe('RecoveryCode');
   });
 
   test('can be dismissed', async () => {
-    await renderTattooDetail();
+    await renderTattooDetail({ sessions: [{}] });
     await pressControl('Not now');
     expect(screen.queryByText('Keep a way back in')).toBeNull();
   });

@@ -1,20 +1,15 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { renderApp } from '../support/renderApp';
+import { renderTattooDetail } from '../support/renderTattooDetail';
+import { pressControl } from '../support/userActions';
 
-async function openTattoo(isPro) {
-  const app = await renderApp({
-    account: { isPro, tattoos: [{ name: 'Mom/Dad <3', sessions: [{}, { fadePct: 40 }] }] },
-    route: ({ tattoos }) => ['TattooDetail', { tattooId: tattoos[0].id }],
-  });
-  const tile = await screen.findByRole('button', { name: /^PDF report/ });
-  return { ...app, pressReport: () => fireEvent.press(tile) };
-}
+const openTattoo = (isPro) =>
+  renderTattooDetail({ isPro, name: 'Mom/Dad <3', sessions: [{}, { fadePct: 40 }] });
 
 it('shares a subscriber’s PDF, with the photos and the head hash, under a safe name', async () => {
-  const { adapters, server, pressReport } = await openTattoo(true);
+  const { adapters, server } = await openTattoo(true);
 
-  pressReport();
+  await pressControl(/^PDF report/);
 
   await waitFor(() =>
     expect(adapters.sharing.shareFile).toHaveBeenCalledWith({
@@ -29,9 +24,9 @@ it('shares a subscriber’s PDF, with the photos and the head hash, under a safe
 });
 
 it('leads a free user to the Paywall', async () => {
-  const { navigation, pressReport } = await openTattoo(false);
+  const { navigation } = await openTattoo(false);
 
-  pressReport();
+  await pressControl(/^PDF report/);
 
   await waitFor(() =>
     expect(navigation.getCurrentRoute()).toMatchObject({
@@ -42,10 +37,10 @@ it('leads a free user to the Paywall', async () => {
 });
 
 it('shows a message when the PDF cannot be made', async () => {
-  const { adapters, pressReport } = await openTattoo(true);
+  const { adapters } = await openTattoo(true);
   adapters.printing.createPdf.mockRejectedValue(new Error('PDF not rendered'));
 
-  pressReport();
+  await pressControl(/^PDF report/);
 
   expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
 });

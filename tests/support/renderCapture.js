@@ -1,12 +1,13 @@
 /** Import this before anything that imports the app, so that its mocks apply. */
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { decode } from 'jpeg-js';
 
 import { App } from '../../App';
 import { createTestPhoto } from './createTestPhoto';
 import { renderApp } from './renderApp';
+import { pressControl } from './userActions';
 
 const mockPhone = {};
 
@@ -93,28 +94,20 @@ export async function restartApp({ adapters, navigation }, route) {
   await act(async () => navigation.navigate(...route));
 }
 
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-}
-
 export async function pickFromGallery(exif = null) {
   const assets = [{ uri: 'file:///cache/picked.jpg', exif }];
   launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets });
-  await pressButton('Choose from gallery');
+  await pressControl('Choose from gallery');
 }
 
 export async function reachDetails() {
-  await pressButton('Take photo');
-  await pressButton('Continue');
+  await pressControl('Take photo');
+  await pressControl('Continue');
   await screen.findByRole('button', { name: 'Save photo' });
 }
 
-export const typeText = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-
 export async function chooseVisitDate(date) {
-  await pressButton(/^Visit date/);
+  await pressControl(/^Visit date/);
   await act(async () => screen.UNSAFE_getByType('DatePicker').props.onChange(date));
 }
 
