@@ -24,10 +24,11 @@ function parseErrorBody({ data, config }) {
 function createResponseError(response, description) {
   const { status } = response;
   const body = parseErrorBody(response);
-  if (status >= 400 && typeof body?.message === 'string') {
+  if (status >= 400 && typeof body?.code === 'string' && typeof body.message === 'string') {
     return new ApiError({ status, code: body.code, message: body.message });
   }
-  // A reverse proxy answers these itself, in HTML. Any other foreign answer may be a captive portal.
+  // A reverse proxy sends 413 and 5xx itself. Any other status may come from a captive portal or a
+  // misrouted gateway, whose 404 or 401 must not delete a tattoo or sign the user out.
   if (status === 413) {
     return new ApiError({ status, code: 'too_large', message: 'This is too large to upload.' });
   }

@@ -1,5 +1,6 @@
 import { mapNotFoundToNull } from '../api/ApiError';
 import { applySnapshot } from './acknowledgements';
+import { queueLostPhotos } from './lostPhotos';
 import { findOperation } from './operations';
 import { detachDeletedTattoo } from './refusals';
 
@@ -27,11 +28,13 @@ async function fetchSnapshot({ api, isPro }, tattooId) {
  * @returns {Promise<void>}
  */
 export async function pullTattoo(context, tattooId) {
-  const { replica } = context;
+  const { replica, storage } = context;
   if (findOperation(replica.getState(tattooId), 'createTattoo')) return;
 
   const snapshot = await mapNotFoundToNull(fetchSnapshot(context, tattooId));
-  await replica.updateState(tattooId, (state) =>
-    snapshot ? applySnapshot(state, snapshot) : detachDeletedTattoo(tattooId, state),
+  await replica.updateState(tattooId, async (state) =>
+    snapshot
+      ? applySnapshot(await queueLostPhotos(state, snapshot, storage), snapshot)
+      : detachDeletedTattoo(tattooId, state),
   );
 }

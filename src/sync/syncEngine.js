@@ -100,8 +100,10 @@ export function createSyncEngine(context) {
     poller.restart();
   }
 
-  function pullWithLock(tattooId) {
-    return getWorker(tattooId).runExclusive(() => pullTattoo(context, tattooId));
+  async function pullWithLock(tattooId) {
+    await getWorker(tattooId).runExclusive(() => pullTattoo(context, tattooId));
+    // A pull can queue an upload.
+    wakeQueue(tattooId);
   }
 
   /** The list may be older than the replica, so it only selects the tattoos to fetch. */
