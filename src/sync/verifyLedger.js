@@ -22,19 +22,22 @@ const createBrokenVerdict = ({ seq, cause }) => ({
 
 async function checkPhotos({ api, computeSha256 }, { entries, sessions }) {
   const recordedSessions = replayLedger(entries);
-  const uploadedSessions = sessions.filter(
-    ({ id, status }) => status !== 'pending_upload' && recordedSessions.has(id),
-  );
   const breaks = [];
-  for (const { id, photoKey } of uploadedSessions) {
+  let photoCount = 0;
+  for (const { id, photoKey, status } of sessions) {
+    if (!recordedSessions.has(id)) continue;
     const { latestSeq: seq, photoSha256 } = recordedSessions.get(id);
+    // No hash covers `status`, so it excuses an absent photo but never a stored one.
     const bytes = await mapNotFoundToNull(api.downloadPhoto(photoKey, 'full'));
-    if (!bytes) breaks.push({ seq, cause: 'photo_missing' });
-    else if ((await computeSha256(bytes)) !== photoSha256) {
-      breaks.push({ seq, cause: 'photo_mismatch' });
+    if (bytes) {
+      photoCount += 1;
+      const isMatch = (await computeSha256(bytes)) === photoSha256;
+      if (!isMatch) breaks.push({ seq, cause: 'photo_mismatch' });
+    } else if (status !== 'pending_upload') {
+      breaks.push({ seq, cause: 'photo_missing' });
     }
   }
-  return { breaks, photoCount: uploadedSessions.length };
+  return { breaks, photoCount };
 }
 
 /** Resolves to null when the head moved, since the sessions may then be newer than the entries. */

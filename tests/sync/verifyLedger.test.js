@@ -111,6 +111,15 @@ test('a swapped photo is broken even though the device holds the original', asyn
   });
 });
 
+test('a swapped photo is broken even though its status says that it awaits upload', async () => {
+  const { rows, verifyLedger } = await createThreeEntryScenario();
+
+  rows.photos[1].bytes = createTestPhoto({ inkL: 65 }).bytes;
+  rows.sessions[1].status = 'pending_upload';
+
+  expect(await verifyLedger()).toMatchObject({ status: 'broken', seq: 2 });
+});
+
 test('a deleted photo is broken', async () => {
   const { rows, verifyLedger } = await createThreeEntryScenario();
 
