@@ -50,7 +50,7 @@ export function createAccountManager(adapters, store) {
   }
 
   async function activateAccount(token, initialProfile) {
-    const onUnauthorized = () => endSignIn(account, 'expired');
+    const onUnauthorized = () => expireSignIn(account);
     const account = await openAccount({ adapters, store, token, initialProfile, onUnauthorized });
     activeAccount = account;
     account.resume();
@@ -65,7 +65,7 @@ export function createAccountManager(adapters, store) {
       } else if (signOutReason === 'expired') {
         return;
       }
-      await cleanUp?.().catch(reportError);
+      await cleanUp().catch(reportError);
       if (!activeAccount) store.setState({ ...SIGNED_OUT_STATE, signOutReason });
     });
   }
@@ -104,6 +104,11 @@ export function createAccountManager(adapters, store) {
       .catch(() => {});
   }
 
+  /** The account may have been deleted on another device, so its photos must not stay here. */
+  function expireSignIn(account) {
+    return endSignIn(account, 'expired', () => removeSyncedPhotos(account));
+  }
+
   async function wipeAccount(account) {
     await signInStorage.scheduleWipe(account.userId);
     await endSignIn(account, 'deleted', () => signInStorage.wipeAccount(account.userId));
@@ -119,7 +124,7 @@ export function createAccountManager(adapters, store) {
     restoreSignIn,
     completeSignIn,
     signOut,
-    expireSignIn: (account) => endSignIn(account, 'expired'),
+    expireSignIn,
     wipeAccount,
     resumeSync: () => activeAccount?.resume(),
     suspend: () => runExclusive(closeActiveAccount),

@@ -111,6 +111,21 @@ describe('signing out', () => {
     ]);
   });
 
+  test('a 401 keeps the unsent photo and removes the downloaded ones', async () => {
+    const { server, device, tattooId, baseline } = await createScenario();
+    await device.runAction('getPhotoUri', baseline.photoKey);
+    await device.setOnline(false);
+    await device.saveCapture(tattooId);
+    const { photoKey } = device.getTattoo(tattooId).sessions[2];
+    server.revokeTokens();
+
+    await device.setOnline(true);
+
+    expect(device.adapters.photoFiles.listStoredUris()).toEqual([
+      expect.stringContaining(photoKey),
+    ]);
+  });
+
   test('revokes the token', async () => {
     const { server, device } = await createScenario();
     const token = await device.adapters.tokenStorage.getToken();
@@ -213,6 +228,18 @@ describe('deleting the account', () => {
   test('wipes the device when only the response was lost', async () => {
     const { server, device } = await createScenario();
     server.loseResponses(1);
+
+    await device.runAction('deleteAccount');
+
+    expect(listDeviceContents(device)).toEqual([]);
+  });
+
+  test('wipes the device when a proxy answers 504 after the deletion', async () => {
+    const { server, device } = await createScenario();
+    interceptRequests(server, /^DELETE /, async (respond) => {
+      await respond();
+      return { status: 504, body: '<html>', contentType: 'text/html' };
+    });
 
     await device.runAction('deleteAccount');
 

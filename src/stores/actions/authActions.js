@@ -34,8 +34,9 @@ export function createAuthActions({ apiUrl, httpAdapter }, accounts) {
       await api.deleteUser();
     } catch (error) {
       if (error.status === 401) await accounts.expireSignIn(account);
-      // A deletion whose response was lost has revoked the token.
-      const userError = error.status === null && (await api.getUser().catch((cause) => cause));
+      // A deletion whose response was lost, or replaced by a proxy's 5xx, has revoked the token.
+      const isOutcomeUnknown = error.status === null || error.status >= 500;
+      const userError = isOutcomeUnknown && (await api.getUser().catch((cause) => cause));
       if (userError?.status !== 401) throw error;
     }
     await accounts.wipeAccount(account);
