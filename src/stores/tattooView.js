@@ -1,4 +1,5 @@
 import { redactForecast } from '../../domain/entitlements';
+import { computeForecast } from '../../domain/forecast';
 import { getHeadOfHashes } from '../../domain/ledgerVerification';
 import { getTattooFailure, isPending } from '../sync/operations';
 import { projectSessions, UNMEASURED_FIELDS } from '../sync/projection';
@@ -14,13 +15,13 @@ import { projectSessions, UNMEASURED_FIELDS } from '../sync/projection';
  */
 
 /**
- * @param {string} tattooId
- * @param {import('../sync/operations').TattooState} state
- * @returns {{viewId: string, operation: import('../sync/operations').Operation,
- *   session?: import('../sync/operations').CachedSession}[]} Each photo that needs the user, with
- *   the id under which it is shown. `session` is set when only the upload failed.
+ * @typedef {object} FailedCapture A photo that needs the user.
+ * @property {string} viewId The id under which it is shown.
+ * @property {import('../sync/operations').Operation} operation
+ * @property {import('../sync/operations').CachedSession} [session] Set when only the upload failed.
  */
-export function listFailedCaptures(tattooId, state) {
+
+function listFailedCaptures(tattooId, state) {
   const isTattooFailed = getTattooFailure(state) !== null;
   const sessions = isTattooFailed ? [] : projectSessions(tattooId, state);
   return state.operations
@@ -32,6 +33,16 @@ export function listFailedCaptures(tattooId, state) {
       const viewId = session?.id ?? (ownsSessionId ? operation.sessionId : operation.id);
       return { viewId, operation, session };
     });
+}
+
+/**
+ * @param {string} tattooId
+ * @param {import('../sync/operations').TattooState} state
+ * @param {string} viewId
+ * @returns {FailedCapture | undefined}
+ */
+export function findFailedCapture(tattooId, state, viewId) {
+  return listFailedCaptures(tattooId, state).find((capture) => capture.viewId === viewId);
 }
 
 function createSessionViews(tattooId, state) {
@@ -73,6 +84,14 @@ function getSyncState({ operations }) {
   return activeOperations.length > 0 ? 'pending' : 'synced';
 }
 
+/** The cached forecast predates queued changes, so it is then computed as the server will. */
+function projectForecast(tattoo, state) {
+  const { record, operations } = state;
+  if (!record.isStale && operations.length === 0) return record.forecast;
+  const sessions = projectSessions(tattoo.id, state);
+  return { ...record.forecast, ...computeForecast(sessions, tattoo.goalFadePct) };
+}
+
 /**
  * @param {Schemas['Tattoo']} tattoo With its queued edits applied.
  * @param {ReplicaState} state
@@ -85,7 +104,7 @@ export function createTattooView(tattoo, state, { isPro, canAddSession }) {
   return {
     ...tattoo,
     ...createSessionViews(tattoo.id, state),
-    forecast: record?.forecast ? redactForecast(record.forecast, isPro) : null,
+    forecast: record?.forecast ? redactForecast(projectForecast(tattoo, state), isPro) : null,
     head: getHeadOfHashes(record?.trustedHashes ?? []),
     canAddSession: canAddSession && failureMessage === null,
     syncState: getSyncState(state),

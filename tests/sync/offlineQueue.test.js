@@ -141,3 +141,21 @@ test('a 404 for a deletion counts as success', async () => {
 
   expect(device.getState()).toMatchObject({ tattoos: [], pendingCount: 0, notices: [] });
 });
+
+test('the forecast follows a goal that was changed offline', async () => {
+  const { device, tattooId } = await createScenario();
+  await device.setOnline(false);
+
+  await device.runAction('updateTattoo', tattooId, { goalFadePct: 70 });
+
+  expect(device.getTattoo(tattooId).forecast).toMatchObject({ remaining: 2, k: null });
+});
+
+test('the forecast is withdrawn when its only session is removed offline', async () => {
+  const { device, tattooId, session } = await createScenario();
+  await device.setOnline(false);
+
+  await device.runAction('removeSession', { tattooId, sessionId: session.id });
+
+  expect(device.getTattoo(tattooId).forecast.remaining).toBeNull();
+});

@@ -87,6 +87,34 @@ describe('a refused entry', () => {
   });
 });
 
+test('a capture dated by a fast clock is sent once its date is corrected', async () => {
+  const { server, device, tattooId } = await createScenario();
+  await device.setOnline(false);
+  jest.setSystemTime(new Date('2031-06-01T12:00:00Z'));
+  const sessionId = await device.saveCapture(tattooId, { visitDate: '2031-06-01' });
+  jest.setSystemTime(new Date('2026-06-01T12:00:00Z'));
+  await device.setOnline(true);
+  const changes = { visitDate: '2026-06-01' };
+
+  await device.runAction('correctSession', { tattooId, sessionId, changes });
+  await device.runAction('retryUpload', { tattooId, sessionId });
+
+  expect(server.rows.sessions[2]).toMatchObject({ visitDate: '2026-06-01', status: 'done' });
+});
+
+test('a refused retake is sent with the details that were corrected afterwards', async () => {
+  const { server, device, tattooId, session } = await createScenario();
+  const { photoUri } = device.takePhoto();
+  refuseNextRequest(server, /^POST /);
+  await device.runAction('correctSession', { tattooId, sessionId: session.id, photoUri });
+  const [{ id: sessionId, photoKey }] = device.getTattoo(tattooId).rejectedSessions;
+
+  await device.runAction('correctSession', { tattooId, sessionId, changes: { note: 'Edited' } });
+  await device.runAction('retryUpload', { tattooId, sessionId });
+
+  expect(server.rows.sessions[1]).toMatchObject({ photoKey, note: 'Edited', status: 'done' });
+});
+
 describe('a refused upload', () => {
   async function createRefusedUpload(options) {
     const scenario = await createScenario(options);

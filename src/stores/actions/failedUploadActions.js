@@ -9,15 +9,12 @@ import { projectSessions } from '../../sync/projection';
 import { rebaseOperations } from '../../sync/rebase';
 import { removeTattooIfFailedAndEmpty } from '../../sync/refusals';
 import { SYNC_MESSAGES } from '../../sync/syncMessages';
-import { listFailedCaptures } from '../tattooView';
+import { findFailedCapture } from '../tattooView';
 import { createNewPhoto } from './newPhoto';
 import { queueVoid } from './sessionEdits';
 import { retryTattoo } from './tattooActions';
 
 /** @typedef {import('../openAccount').Account} Account */
-
-const findFailedCapture = (tattooId, state, sessionId) =>
-  listFailedCaptures(tattooId, state).find(({ viewId }) => viewId === sessionId);
 
 /** A photo becomes the baseline when there is none, unless a refused baseline is waiting too. */
 function shouldBeBaseline(tattooId, state, operation) {

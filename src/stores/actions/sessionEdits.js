@@ -5,14 +5,17 @@ import {
   appendOperations,
   createOperation,
   isPending,
+  patchOperation,
   PHOTO_FIELDS,
   removeOperation,
 } from '../../sync/operations';
 import { projectSessions } from '../../sync/projection';
 import { rebaseOperations } from '../../sync/rebase';
 import { createFallbackCapture } from '../../sync/storage/loadTattooStates';
+import { SYNC_MESSAGES } from '../../sync/syncMessages';
 import { pickChangedFields } from '../../utils/pickChangedFields';
 import { pickFields } from '../../utils/pickFields';
+import { findFailedCapture } from '../tattooView';
 import { assertChangeApplies } from './editChecks';
 
 /** @typedef {import('../../sync/replica').TransitionResult} TransitionResult */
@@ -73,6 +76,16 @@ function queueOrphanedRetake(state, { tattooId, operationId, sessionId, details,
   return attachPhoto(rebaseOperations(tattooId, appendOperations(state, operation)), photo);
 }
 
+/** A refused capture is not in the ledger, so its details change in place and wait for a retry. */
+function correctRefusedCapture(state, operation, details) {
+  const changes = pickSessionFields(details);
+  return patchOperation(state, operation.id, {
+    capture: { ...operation.capture, ...changes },
+    changes: operation.changes && { ...operation.changes, ...changes },
+    failureMessage: isPending(operation) ? null : SYNC_MESSAGES.detailsCorrected,
+  });
+}
+
 /**
  * @param {TransitionResult} state
  * @param {EditIds & {details: object, photo?: NewPhoto}} correction
@@ -82,6 +95,8 @@ export function queueCorrection(state, correction) {
   const { tattooId, operationId, sessionId, details, photo } = correction;
   const session = projectSessions(tattooId, state).find(({ id }) => id === sessionId);
   if (!session && photo) return queueOrphanedRetake(state, correction);
+  const refusal = findFailedCapture(tattooId, state, sessionId);
+  if (refusal && !refusal.session) return correctRefusedCapture(state, refusal.operation, details);
 
   const edited = getSessionState(
     { ...session, ...pickSessionFields(details, photo) },
