@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 
 import { createApp } from './app.js';
 import { migrateDatabase } from './config/databaseSetup.js';
 import { StartupError } from './config/StartupError.js';
+import { createHttpServer } from './createHttpServer.js';
 import { createPhotoAnalyzer } from './jobs/analysis/photoAnalyzer.js';
 import { openAnalysisQueue } from './jobs/analysisQueue.js';
 import { createPool } from './repositories/database.js';
@@ -12,8 +12,6 @@ import { UPLOAD_CONCURRENCY } from './services/mediaService.js';
 
 const API_POOL_SIZE = 10;
 const DOWNLOAD_CONNECTION_COUNT = 2;
-/** Longer than the 60 s after which common load balancers drop an idle connection. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const REQUEST_DRAIN_TIMEOUT_MS = 15_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
@@ -53,10 +51,7 @@ export async function startServer(config) {
   const photoAnalyzer =
     config.photoAnalyzer ?? createPhotoAnalyzer({ threadCount: analysis.concurrency });
   const services = createServices({ config, pool, bulkPool, analysisQueue, photoAnalyzer });
-  const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createApp(config, services),
-  );
+  const httpServer = createHttpServer(createApp(config, services));
 
   async function close() {
     await Promise.all([stopListening(httpServer), analysisQueue.close()]);
