@@ -4,7 +4,7 @@ import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { useAdapters } from '../hooks/useServices';
 import { useTheme } from '../theme';
-import { formatDate, getToday } from '../utils/dates';
+import { formatWeekdayDate, getToday } from '../utils/dates';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Field, getControlStyle } from './Field';
@@ -21,7 +21,7 @@ export function DateField(props) {
   const { DatePicker } = useAdapters();
   const { colors, scheme } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const valueText = value ? formatDate(value, 'EEE, MMM d, yyyy') : props.placeholder;
+  const valueText = value ? formatWeekdayDate(value) : props.placeholder;
 
   function togglePicker() {
     Keyboard.dismiss();
@@ -39,7 +39,7 @@ export function DateField(props) {
     />
   );
   return (
-    <Field {...{ label, helperText, errorMessage }}>
+    <Field {...{ label, helperText, errorMessage }} isActive={isOpen}>
       <PressableScale
         aria-label={`${label}: ${valueText}`}
         aria-expanded={isOpen}

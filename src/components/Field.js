@@ -2,15 +2,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout, radius, spacing } from '../theme';
 import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
+import { useFieldTracking } from './FormScrollView';
 
 /**
  * The label, helper text, error and counter around a form control.
  * @param {{label: string, helperText?: string, errorMessage?: string | null, counterText?: string,
- *   children: import('react').ReactNode}} props
+ *   isActive: boolean, children: import('react').ReactNode}} props An active field is kept in view.
  */
-export function Field({ label, helperText, errorMessage, counterText, children }) {
+export function Field({ label, helperText, errorMessage, counterText, isActive, children }) {
+  const trackingProps = useFieldTracking(isActive);
   return (
-    <View style={styles.field}>
+    <View {...trackingProps} style={styles.field}>
       <View style={styles.labelRow}>
         <AppText variant="label" color="textSecondary" style={styles.label}>
           {label}
@@ -22,16 +25,11 @@ export function Field({ label, helperText, errorMessage, counterText, children }
         )}
       </View>
       {children}
-      {errorMessage ? (
-        <AppText role="alert" aria-live="polite" variant="small" color="error">
-          {errorMessage}
+      <ErrorText message={errorMessage} />
+      {!errorMessage && helperText && (
+        <AppText variant="small" color="textSecondary">
+          {helperText}
         </AppText>
-      ) : (
-        helperText && (
-          <AppText variant="small" color="textSecondary">
-            {helperText}
-          </AppText>
-        )
       )}
     </View>
   );

@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, radius, spacing, useStyles } from '../theme';
+import { FormScrollView } from './FormScrollView';
 
 /**
  * The backdrop and scrolling panel of `Dialog` and `Sheet`. It is mounted only while open.
@@ -38,16 +39,15 @@ export function ModalSurface({ placement, onClose, children }) {
             { marginTop: spacing.xl + top },
           ]}
         >
-          <ScrollView
+          <FormScrollView
             bounces={false}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,
               isAtBottom && { paddingBottom: spacing.xl + bottom },
             ]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         </View>
         {!isAtBottom && <View style={styles.spacer} />}
       </KeyboardAvoidingView>

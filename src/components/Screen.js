@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, spacing, useStyles } from '../theme';
+import { FormScrollView } from './FormScrollView';
 
 /** @returns {number} The bottom safe-area inset, or 0 above the tab bar, which already clears it. */
 export function useBottomInset() {
@@ -16,7 +17,8 @@ export function useBottomInset() {
  * The frame of every screen: safe areas, keyboard avoidance, a scrolling body with gutters and a
  * fixed footer. With `isScrollable` false the body is a bare flex container, for lists and photos.
  * @param {{header?: import('react').ReactNode, footer?: import('react').ReactNode,
- *   isScrollable?: boolean, scrollRef?: import('react').Ref<ScrollView>, contentStyle?: object,
+ *   isScrollable?: boolean, contentStyle?: object,
+ *   scrollRef?: import('react').Ref<import('react-native').ScrollView>,
  *   refreshControl?: import('react').ReactElement, children: import('react').ReactNode}} props
  */
 export function Screen(props) {
@@ -29,20 +31,20 @@ export function Screen(props) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+      // The keyboard may cover the footer's safe-area padding.
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
       style={[styles.screen, { paddingTop: top }]}
     >
       {header}
       {isScrollable ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           style={styles.body}
           contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
         >
           {props.children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.body, contentStyle]}>{props.children}</View>
       )}

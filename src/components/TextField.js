@@ -27,7 +27,7 @@ export function TextField(props) {
   const counterText = characterLimit && `${countCharacters(props.value)}/${characterLimit}`;
 
   return (
-    <Field {...{ label, helperText, errorMessage, counterText }}>
+    <Field {...{ label, helperText, errorMessage, counterText }} isActive={isFocused}>
       <View style={getControlStyle(colors, { hasError: Boolean(errorMessage), isFocused })}>
         <View style={props.multiline && styles.multilineIcon}>
           <Icon size={18} color={isFocused ? colors.accentText : colors.textSecondary} />

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useActions } from '../hooks/useActions';
@@ -10,6 +10,8 @@ import { Banner } from './Banner';
 import { Button } from './Button';
 
 const TOAST_DURATION_MS = 4000;
+/** The height of the taller header, whose title and buttons stay uncovered. */
+const HEADER_HEIGHT = 72;
 
 /** Shows the current toast, which expires, and the oldest sync notice, which stays until read. */
 export function ToastHost() {
@@ -21,16 +23,15 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
   return (
-    <View style={[styles.host, { top: top + spacing.sm }]}>
+    <View style={[styles.host, { top: top + HEADER_HEIGHT }]}>
       {notice && (
         <View style={styles.surface}>
-          <Banner tone="warning" message={notice.message}>
+          <Banner tone="warning" message={notice.message} isAnnounced>
             <Button
               variant="secondary"
               isCompact
@@ -42,7 +43,7 @@ export function ToastHost() {
       )}
       {toast && (
         <View style={[styles.surface, styles.toast]}>
-          <Banner tone={toast.tone} message={toast.message} />
+          <Banner tone={toast.tone} message={toast.message} isAnnounced />
         </View>
       )}
     </View>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { layout, radius, spacing, useStyles } from '../../theme';
 
 const STEP_LABELS = { photo: 'Photo', boxes: 'Boxes', details: 'Details' };
@@ -9,14 +10,10 @@ const STEP_LABELS = { photo: 'Photo', boxes: 'Boxes', details: 'Details' };
 export function StepBar({ steps, step }) {
   const styles = useStyles(createStyles);
   const stepIndex = steps.indexOf(step);
+  const description = `Step ${stepIndex + 1} of ${steps.length}: ${STEP_LABELS[step]}`;
+  useAnnouncement(description);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={`Step ${stepIndex + 1} of ${steps.length}: ${STEP_LABELS[step]}`}
-      aria-live="polite"
-      style={styles.bar}
-    >
+    <View accessible role="progressbar" aria-label={description} style={styles.bar}>
       {steps.map((name, index) => (
         <View key={name} style={styles.step}>
           <View style={[styles.segment, index <= stepIndex && styles.reachedSegment]} />

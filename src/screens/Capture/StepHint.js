@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { ErrorText } from '../../components/ErrorText';
 import { layout } from '../../theme';
 
 /** Larger text would leave no room for the photo on a small phone. */
@@ -11,18 +12,16 @@ const MAX_FONT_SCALE = 1.5;
  * @param {{text: string, errorMessage?: string, style?: object}} props
  */
 export function StepHint({ text, errorMessage, style }) {
+  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE, isCentered: true };
   return (
     <View style={[styles.hint, style]}>
-      <AppText
-        role={errorMessage ? 'alert' : undefined}
-        aria-live="polite"
-        variant={errorMessage ? 'smallStrong' : 'small'}
-        color={errorMessage ? 'error' : 'textSecondary'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        isCentered
-      >
-        {errorMessage ?? text}
-      </AppText>
+      {errorMessage ? (
+        <ErrorText {...textProps} variant="smallStrong" message={errorMessage} />
+      ) : (
+        <AppText {...textProps} variant="small" color="textSecondary">
+          {text}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHaptics } from '../../hooks/useHaptics';
 
 const DELAYS_SECONDS = [0, 3, 10];
@@ -25,6 +25,7 @@ export function useSelfTimer(onElapsed) {
   const [remainingSeconds, setRemainingSeconds] = useState(null);
   const delaySeconds = DELAYS_SECONDS[delayIndex];
 
+  useAnnouncement(remainingSeconds?.toString());
   const countDown = useEffectEvent(() => {
     setRemainingSeconds(remainingSeconds > 1 ? remainingSeconds - 1 : null);
     if (remainingSeconds === 1) onElapsed();
@@ -33,7 +34,6 @@ export function useSelfTimer(onElapsed) {
     if (remainingSeconds === null) return undefined;
     // The screen may be out of sight, as when the tattoo is on the back.
     playSelection();
-    AccessibilityInfo.announceForAccessibility(String(remainingSeconds));
     const timeoutId = setTimeout(() => countDown(), SECOND_MS);
     return () => clearTimeout(timeoutId);
   }, [remainingSeconds, playSelection]);
