@@ -6,13 +6,14 @@ import { PressableScale } from './PressableScale';
 /**
  * A round 44 pt button.
  * @param {{icon: import('lucide-react-native').LucideIcon, label: string, onPress: () => void,
- *   variant?: 'card' | 'accent' | 'plain' | 'onPhoto', isDisabled?: boolean}} props
+ *   variant?: 'card' | 'outlined' | 'accent' | 'plain' | 'onPhoto', isDisabled?: boolean}} props
  */
 export function IconButton({ icon: Icon, label, onPress, variant = 'card', isDisabled }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const iconColors = {
     card: colors.text,
+    outlined: colors.text,
     accent: colors.onAccent,
     plain: colors.textSecondary,
     onPhoto: photoColors.text,
@@ -39,6 +40,7 @@ const createStyles = (colors) =>
       borderRadius: radius.pill,
     },
     card: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.cardBorder },
+    outlined: { borderWidth: 1, borderColor: colors.controlBorder },
     accent: { backgroundColor: colors.accent },
     onPhoto: { backgroundColor: photoColors.scrim },
   });

@@ -31,25 +31,29 @@ export function RowGroup({ children }) {
   );
 }
 
-/**
- * A button with a chevron when it has `onPress`.
- * @param {RowProps & {onPress?: () => void, isLoading?: boolean,
- *   trailing?: import('react').ReactNode}} props
- */
-export function Row({ icon, title, description, tone, onPress, isLoading, trailing }) {
-  const { colors } = useTheme();
-  const styles = useStyles(createStyles);
-  const content = (
+const getRowLabel = ({ title, description }) => (description ? `${title}. ${description}` : title);
+
+function RowContent({ icon, title, description, tone }) {
+  return (
     <>
       <IconBadge icon={icon} tone={tone} size={36} isRound />
       <TitleBlock {...{ title, description }} titleColor={tone === 'error' ? 'error' : 'text'} />
-      {trailing}
     </>
   );
+}
+
+/**
+ * A button with a chevron when it has `onPress`.
+ * @param {RowProps & {onPress?: () => void, isLoading?: boolean}} props
+ */
+export function Row({ onPress, isLoading, ...rowProps }) {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const content = <RowContent {...rowProps} />;
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <PressableScale
-      aria-label={description ? `${title}. ${description}` : title}
+      aria-label={getRowLabel(rowProps)}
       aria-busy={isLoading}
       onPress={() => onPress()}
       style={styles.row}
@@ -64,30 +68,42 @@ export function Row({ icon, title, description, tone, onPress, isLoading, traili
   );
 }
 
-/** @param {RowProps & {value: boolean, onChange: (value: boolean) => void}} props */
+/**
+ * The whole row is the control, and its switch only shows the state.
+ * @param {RowProps & {value: boolean, onChange: (value: boolean) => void}} props
+ */
 export function SwitchRow({ value, onChange, ...rowProps }) {
   const { colors } = useTheme();
+  const styles = useStyles(createStyles);
   const { playSelection } = useHaptics();
-  const toggle = (
-    <Switch
-      aria-label={rowProps.title}
-      value={value}
-      onValueChange={(nextValue) => {
-        onChange(nextValue);
+  return (
+    <PressableScale
+      role="switch"
+      aria-checked={value}
+      aria-label={getRowLabel(rowProps)}
+      onPress={() => {
+        onChange(!value);
         playSelection();
       }}
-      hitSlop={spacing.md}
-      trackColor={{ false: colors.controlBorder, true: colors.accent }}
-      thumbColor={colors.switchThumb}
-    />
+      style={styles.row}
+    >
+      <RowContent {...rowProps} />
+      <View aria-hidden style={styles.indicator}>
+        <Switch
+          value={value}
+          trackColor={{ false: colors.controlBorder, true: colors.accent }}
+          thumbColor={colors.switchThumb}
+        />
+      </View>
+    </PressableScale>
   );
-  return <Row {...rowProps} trailing={toggle} />;
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
     group: { padding: 0, gap: 0 },
     divider: { borderTopWidth: 1, borderTopColor: colors.cardBorder },
+    indicator: { pointerEvents: 'none' },
     row: {
       minHeight: 60,
       flexDirection: 'row',
