@@ -43,15 +43,16 @@ export const photoProcessing = {
 
   /**
    * @param {string} uri
-   * @param {{aspectRatio: number, landscapeRotationDeg: number}} frame
+   * @param {{aspectRatio: number} & import('../utils/photoGeometry').ShotRotations} frame
    * @returns {Promise<PhotoFile>} The part of the shot that the preview frame showed.
    */
-  convertCameraShot: (uri, { aspectRatio, landscapeRotationDeg }) =>
+  convertCameraShot: (uri, { aspectRatio, landscapeDeg, portraitDeg }) =>
     renderJpeg(uri, (context, size) => {
-      const isRotated = size.width > size.height && landscapeRotationDeg !== 0;
-      const crop = getCenteredCrop(size, isRotated ? 1 / aspectRatio : aspectRatio);
+      const rotationDeg = size.width > size.height ? landscapeDeg : portraitDeg;
+      const isSideways = rotationDeg % 180 !== 0;
+      const crop = getCenteredCrop(size, isSideways ? 1 / aspectRatio : aspectRatio);
       context.crop(crop).resize(limitSize(crop, MAX_PHOTO_SIDE));
-      if (isRotated) context.rotate(landscapeRotationDeg);
+      if (rotationDeg !== 0) context.rotate(rotationDeg);
     }),
 
   /** @type {(uri: string) => Promise<PhotoFile>} Mirrors left and right. */

@@ -1,6 +1,11 @@
 /** @typedef {{width: number, height: number}} Size */
+/**
+ * @typedef {{landscapeDeg: 0 | 90 | 270, portraitDeg: 0 | 180}} ShotRotations The clockwise
+ *   rotation that returns a shot to the preview, for each shape that its file may have.
+ */
 
-const EXIF_ORIENTATION_UPSIDE_DOWN = 3;
+const EXIF_ROTATE_180 = 3;
+const EXIF_ROTATE_270 = 8;
 
 /**
  * @param {number} aspectRatio Width over height.
@@ -41,13 +46,16 @@ export function getCenteredCrop(size, aspectRatio) {
 }
 
 /**
- * Both platforms save a landscape file when the phone is tilted, although the preview stays
- * portrait. The EXIF orientation tells which way it was tilted.
+ * Both platforms rotate a shot to follow gravity, although the preview stays portrait. The EXIF
+ * orientation, which is relative to the sensor, tells how the phone was held.
  * @param {{exifOrientation: number | undefined, facing: 'front' | 'back', platform: string}} shot
- * @returns {0 | 90 | 270} The clockwise rotation that returns a landscape file to the preview.
+ * @returns {ShotRotations}
  */
-export function getLandscapeRotationDeg({ exifOrientation, facing, platform }) {
-  if (exifOrientation === undefined) return 0;
+export function getShotRotations({ exifOrientation, facing, platform }) {
+  if (exifOrientation === undefined) return { landscapeDeg: 0, portraitDeg: 0 };
   const isSensorReversed = platform === 'android' && facing === 'front';
-  return (exifOrientation === EXIF_ORIENTATION_UPSIDE_DOWN) === isSensorReversed ? 90 : 270;
+  return {
+    landscapeDeg: (exifOrientation === EXIF_ROTATE_180) === isSensorReversed ? 90 : 270,
+    portraitDeg: exifOrientation === EXIF_ROTATE_270 && !isSensorReversed ? 180 : 0,
+  };
 }

@@ -17,7 +17,7 @@ jest.mock('expo-file-system', () => ({
   },
 }));
 
-const FRAME = { aspectRatio: 3 / 4, landscapeRotationDeg: 90 };
+const FRAME = { aspectRatio: 3 / 4, landscapeDeg: 90, portraitDeg: 0 };
 
 /** Stands in for the native manipulator, which reports the size after applying the orientation. */
 function loadImage(width, height, savedFields) {
@@ -81,6 +81,16 @@ describe('convertCameraShot', () => {
       { crop: { originX: 0, originY: 0, width: 4032, height: 3024 } },
       { resize: { width: 1600, height: 1200 } },
       { rotate: 90 },
+    ]);
+  });
+
+  it('turns the shot of an upside-down phone back into the frame', async () => {
+    const { edits } = loadImage(3024, 4032);
+    await photoProcessing.convertCameraShot('shot.jpg', { ...FRAME, portraitDeg: 180 });
+    expect(edits).toEqual([
+      { crop: { originX: 0, originY: 0, width: 3024, height: 4032 } },
+      { resize: { width: 1200, height: 1600 } },
+      { rotate: 180 },
     ]);
   });
 });

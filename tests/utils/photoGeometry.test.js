@@ -1,4 +1,4 @@
-import { fitAspectRatio, getLandscapeRotationDeg } from '../../src/utils/photoGeometry';
+import { fitAspectRatio, getShotRotations } from '../../src/utils/photoGeometry';
 
 describe('fitAspectRatio', () => {
   it('is limited by the height of short bounds', () => {
@@ -10,7 +10,7 @@ describe('fitAspectRatio', () => {
   });
 });
 
-describe('getLandscapeRotationDeg', () => {
+describe('getShotRotations', () => {
   it.each([
     ['ios', 'back', 1, 90],
     ['ios', 'back', 3, 270],
@@ -20,9 +20,26 @@ describe('getLandscapeRotationDeg', () => {
     ['android', 'front', 3, 90],
     ['android', 'back', undefined, 0],
   ])(
-    'turns a shot of the %s %s camera with orientation %s by %d degrees',
+    'turns a landscape shot of the %s %s camera with orientation %s by %d degrees',
     (platform, facing, exifOrientation, expectedDeg) => {
-      expect(getLandscapeRotationDeg({ platform, facing, exifOrientation })).toBe(expectedDeg);
+      expect(getShotRotations({ platform, facing, exifOrientation }).landscapeDeg).toBe(
+        expectedDeg,
+      );
+    },
+  );
+
+  it.each([
+    ['ios', 'back', 6, 0],
+    ['ios', 'back', 8, 180],
+    ['ios', 'front', 8, 180],
+    ['android', 'back', 1, 0],
+    ['android', 'back', 8, 180],
+    ['android', 'front', 8, 0],
+    ['android', 'back', undefined, 0],
+  ])(
+    'turns a portrait shot of the %s %s camera with orientation %s by %d degrees',
+    (platform, facing, exifOrientation, expectedDeg) => {
+      expect(getShotRotations({ platform, facing, exifOrientation }).portraitDeg).toBe(expectedDeg);
     },
   );
 });

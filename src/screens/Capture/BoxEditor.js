@@ -9,11 +9,11 @@ import { photoColors, radius, spacing } from '../../theme';
 import { dragRect, findDragTarget, roundRect } from '../../utils/rectEditing';
 import { EditableBox } from './EditableBox';
 
-/** The touch area extends past the photo, so that a handle on its edge is as easy to take. */
+/** The touch area extends past the photo, so that a handle on its edge has a full-size target. */
 export const TOUCH_MARGIN = spacing.xl;
 
 /**
- * The photo with its two boxes. A drag runs on the UI thread, and React hears of it at its end.
+ * The photo with its two boxes. A drag runs on the UI thread, and calls `onChange` when it ends.
  * @param {{uri: string, size: import('../../utils/photoGeometry').Size,
  *   rects: import('../../utils/rectEditing').Rects,
  *   onChange: import('react').Dispatch<import('react').SetStateAction<object>>,

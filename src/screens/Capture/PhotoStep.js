@@ -29,18 +29,21 @@ export function PhotoStep({ header, hint, overlayUri, lastPhotoUri, onKeepPhoto,
   const bottomInset = useBottomInset();
   const { cameraStatus, isGalleryDenied } = useCapturePermissions();
   const cameraRef = useRef(null);
-  const [{ facing, state }, setCamera] = useState({ facing: 'back', state: 'starting' });
+  const [facing, setFacing] = useState('back');
+  const [cameraState, setCameraState] = useState('starting');
   const [overlayPct, setOverlayPct] = useState(DEFAULT_OVERLAY_PCT);
   const { takePhoto, pickPhoto, isBusy, problem } = usePhotoSource(onPhoto);
   const timer = useSelfTimer(() => takePhoto(cameraRef.current, facing));
 
-  const startCamera = (nextFacing) => setCamera({ facing: nextFacing, state: 'starting' });
   // iOS reports ready even after it has reported a mount error.
-  const markReady = () =>
-    setCamera((camera) => (camera.state === 'starting' ? { ...camera, state: 'ready' } : camera));
+  const markReady = () => setCameraState((state) => (state === 'starting' ? 'ready' : state));
   function markFailed() {
     timer.cancelTimer();
-    setCamera({ facing, state: 'failed' });
+    setCameraState('failed');
+  }
+  function restartCamera() {
+    setFacing('back');
+    setCameraState('starting');
   }
 
   const onPickPhoto = isGalleryDenied ? undefined : pickPhoto;
@@ -52,12 +55,12 @@ export function PhotoStep({ header, hint, overlayUri, lastPhotoUri, onKeepPhoto,
     </Banner>
   );
 
-  if (cameraStatus === 'denied' || state === 'failed') {
+  if (cameraStatus === 'denied' || cameraState === 'failed') {
     return (
       <CameraUnavailable
         {...{ header, isBusy, onPickPhoto }}
         isDenied={cameraStatus === 'denied'}
-        onRestart={() => startCamera('back')}
+        onRestart={restartCamera}
         onKeepPhoto={lastPhotoUri && onKeepPhoto}
       >
         {problemBanner}
@@ -78,9 +81,9 @@ export function PhotoStep({ header, hint, overlayUri, lastPhotoUri, onKeepPhoto,
         remainingSeconds={timer.remainingSeconds}
       >
         {cameraStatus === 'granted' && (
+          // One view serves both cameras. On Android a view that unmounts unbinds every camera, its
+          // replacement's included. iOS reports ready only once, so a switch keeps `cameraState`.
           <CameraView
-            // iOS reports ready once for each view, so each camera gets its own.
-            key={facing}
             ref={cameraRef}
             facing={facing}
             ratio="4:3"
@@ -94,8 +97,8 @@ export function PhotoStep({ header, hint, overlayUri, lastPhotoUri, onKeepPhoto,
       {overlayUri && <OverlaySlider opacityPct={overlayPct} onChange={setOverlayPct} />}
       <CameraControls
         {...{ timer, facing, isBusy, onPickPhoto }}
-        isReady={state === 'ready'}
-        onSwitchCamera={() => startCamera(facing === 'back' ? 'front' : 'back')}
+        isReady={cameraState === 'ready'}
+        onSwitchCamera={() => setFacing(facing === 'back' ? 'front' : 'back')}
         leading={
           lastPhotoUri && (
             <PressableScale

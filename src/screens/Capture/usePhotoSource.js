@@ -7,7 +7,7 @@ import { useAdapters } from '../../hooks/useServices';
 import { layout } from '../../theme';
 import { getToday } from '../../utils/dates';
 import { getExifDate } from '../../utils/exif';
-import { getLandscapeRotationDeg } from '../../utils/photoGeometry';
+import { getShotRotations } from '../../utils/photoGeometry';
 
 /**
  * @typedef {import('../../adapters/photoProcessing').PhotoFile & {
@@ -37,7 +37,7 @@ export function usePhotoSource(onPhoto) {
     await getPhoto().catch(() => setProblem(failureProblem));
   });
 
-  /** A failure keeps the shot, since the moment may not come again. */
+  /** After a failure the shot's file is kept, and `problem.retry` converts it again. */
   async function convertShot(uri, frame) {
     try {
       const photo = await photoProcessing.convertCameraShot(uri, frame);
@@ -53,7 +53,7 @@ export function usePhotoSource(onPhoto) {
     const shot = { exifOrientation: exif?.Orientation, facing, platform: Platform.OS };
     await convertShot(uri, {
       aspectRatio: layout.photoAspectRatio,
-      landscapeRotationDeg: getLandscapeRotationDeg(shot),
+      ...getShotRotations(shot),
     });
   }
 

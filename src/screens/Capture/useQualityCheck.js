@@ -19,7 +19,7 @@ function usePixels(uri) {
 }
 
 /**
- * The check is advice: when it fails, times out or lacks a photo, it reports no problems.
+ * The check is advisory: when it fails, times out or lacks a photo, it reports no problems.
  * @param {string | null} photoUri
  * @param {{uri: string | null, inkRect: object, skinRect: object} | null} baseline Null when the
  *   photo is the baseline.
