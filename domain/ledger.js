@@ -99,13 +99,26 @@ export function getLedgerHead(entries) {
 }
 
 /**
+ * @param {object} payload Parsed, with valid types.
+ * @returns {object} With its UUIDs in lowercase, as the API returns them. The payload's text keeps
+ *   the client's spelling, since the hash covers it.
+ */
+export function normalizePayloadIds(payload) {
+  const idKeys = ['tattooId', 'sessionId', 'photoKey'].filter((key) => key in payload);
+  return {
+    ...payload,
+    ...Object.fromEntries(idKeys.map((key) => [key, payload[key].toLowerCase()])),
+  };
+}
+
+/**
  * @param {LedgerEntry[]} entries In seq order, each with a valid payload.
  * @returns {Map<string, RecordedSession>} Every session by id, as its latest entry leaves it.
  */
 export function replayLedger(entries) {
   const sessions = new Map();
   for (const { seq, payload: payloadText } of entries) {
-    const payload = JSON.parse(payloadText);
+    const payload = normalizePayloadIds(JSON.parse(payloadText));
     const previous = sessions.get(payload.sessionId) ?? {
       id: payload.sessionId,
       isBaseline: payload.kind === 'baseline',

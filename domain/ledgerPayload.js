@@ -1,15 +1,26 @@
-import { computeEntryHash, REQUIRED_STATE_FIELDS, toCanonicalJson } from './ledger.js';
+import { isCalendarDate } from './calendarDate.js';
+import {
+  computeEntryHash,
+  normalizePayloadIds,
+  REQUIRED_STATE_FIELDS,
+  toCanonicalJson,
+} from './ledger.js';
 import { RuleViolation } from './RuleViolation.js';
 
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
+const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+/** The time and UTC offset after a date. `Date.parse` accepts different forms in each engine. */
+const TIME_PATTERN = /^T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-][01]\d(:?[0-5]\d)?)$/;
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
+const JSON_STRING_OR_NUMBER = /"(?:[^"\\]|\\.)*"|-?\d[\d.eE+-]*/g;
 
 const isString = (value) => typeof value === 'string';
 const isObject = (value) => typeof value === 'object' && value !== null;
 const isUuid = (value) => isString(value) && UUID_PATTERN.test(value);
 const isSha256 = (value) => isString(value) && /^[0-9a-f]{64}$/.test(value);
 const isTimestamp = (value) =>
-  isString(value) && TIMESTAMP_PATTERN.test(value) && !Number.isNaN(Date.parse(value));
+  isString(value) &&
+  isCalendarDate(value.slice(0, DATE_LENGTH)) &&
+  TIME_PATTERN.test(value.slice(DATE_LENGTH));
 const hasKeys = (value, keys) => isObject(value) && Object.keys(value).sort().join() === keys;
 const isRect = (value) => hasKeys(value, 'h,w,x,y') && Object.values(value).every(Number.isFinite);
 const isCost = (value) =>
@@ -20,13 +31,13 @@ const isCost = (value) =>
 
 const IDENTITY_TYPES = {
   kind: [isString, 'a string'],
-  tattooId: [isUuid, 'a lowercase UUID'],
-  sessionId: [isUuid, 'a lowercase UUID'],
-  createdAt: [isTimestamp, 'an ISO 8601 timestamp'],
+  tattooId: [isUuid, 'a UUID'],
+  sessionId: [isUuid, 'a UUID'],
+  createdAt: [isTimestamp, 'a time with a UTC offset, such as 2026-01-31T09:30:00Z'],
 };
 const STATE_TYPES = {
   visitDate: [isString, 'a string'],
-  photoKey: [isUuid, 'a lowercase UUID'],
+  photoKey: [isUuid, 'a UUID'],
   photoSha256: [isSha256, '64 lowercase hex digits'],
   inkRect: [isRect, 'an object of numbers {x, y, w, h}'],
   skinRect: [isRect, 'an object of numbers {x, y, w, h}'],
@@ -49,10 +60,20 @@ function parseJson(text) {
   }
 }
 
+/** Serializers differ in how they spell a value (`0.0`, `\/`, `\u00e9`), and each is accepted. */
+function isCanonicalJson(text, value) {
+  const canonicalText = toCanonicalJson(value);
+  const normalizeLiteral = (literal) => JSON.stringify(JSON.parse(literal));
+  return (
+    text === canonicalText ||
+    text.replace(JSON_STRING_OR_NUMBER, normalizeLiteral) === canonicalText
+  );
+}
+
 /**
  * Checks the keys, types and canonical form of a payload. `assertEntryApplies` checks its values.
  * @param {string} payloadText
- * @returns {object}
+ * @returns {object} With its UUIDs in lowercase.
  * @throws {RuleViolation}
  */
 export function parsePayload(payloadText) {
@@ -68,10 +89,10 @@ export function parsePayload(payloadText) {
     assertValid(hasType(payload[key]), `payload.${key} must be ${typeName}`);
   }
   assertValid(
-    toCanonicalJson(payload) === payloadText,
-    'payload must be canonical JSON, with sorted keys and no whitespace',
+    isCanonicalJson(payloadText, payload),
+    'payload must be canonical JSON, with sorted, unique keys and no whitespace',
   );
-  return payload;
+  return normalizePayloadIds(payload);
 }
 
 /**

@@ -407,7 +407,12 @@ components:
         application/json:
           schema: { $ref: '#/components/schemas/Error' }
   schemas:
-    Uuid: { type: string, pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' }
+    Uuid:
+      type: string
+      description: Either case in a request, and lowercase in a response.
+      pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$'
+    IgnoredField:
+      description: The server sets this field. A client may send it along, to no effect.
     Sha256: { type: string, pattern: '^[0-9a-f]{64}$' }
     Location:
       { type: string, enum: [head_neck, upper_trunk, lower_trunk, proximal_limb, distal_limb] }
@@ -533,6 +538,11 @@ components:
         priorTreatmentCount: { type: integer }
         goalFadePct: { type: integer }
         nextVisitDate: { type: string, format: date, nullable: true }
+        userId: { $ref: '#/components/schemas/IgnoredField' }
+        kdScore: { $ref: '#/components/schemas/IgnoredField' }
+        createdAt: { $ref: '#/components/schemas/IgnoredField' }
+        revision: { $ref: '#/components/schemas/IgnoredField' }
+        deleted: { type: boolean, enum: [false] }
     TattooChanges:
       type: object
       additionalProperties: false
@@ -548,6 +558,12 @@ components:
         priorTreatmentCount: { type: integer }
         goalFadePct: { type: integer }
         nextVisitDate: { type: string, format: date, nullable: true }
+        id: { $ref: '#/components/schemas/IgnoredField' }
+        userId: { $ref: '#/components/schemas/IgnoredField' }
+        kdScore: { $ref: '#/components/schemas/IgnoredField' }
+        createdAt: { $ref: '#/components/schemas/IgnoredField' }
+        revision: { $ref: '#/components/schemas/IgnoredField' }
+        deleted: { type: boolean, enum: [false] }
     Tattoo:
       type: object
       description: >-
@@ -711,6 +727,8 @@ components:
         payload: { type: string, maxLength: 10000 }
         prevHash: { $ref: '#/components/schemas/Sha256' }
         hash: { $ref: '#/components/schemas/Sha256' }
+        tattooId: { $ref: '#/components/schemas/IgnoredField' }
+        createdAt: { $ref: '#/components/schemas/IgnoredField' }
     LedgerEntry:
       type: object
       additionalProperties: false

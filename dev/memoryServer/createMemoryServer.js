@@ -35,7 +35,7 @@ import { createTattooRoutes } from './tattooRoutes.js';
  */
 
 const PUBLIC_ROUTE = /\/(health|auth\/(register|login|platform|recover))$/;
-const UUID_SEGMENT = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
+const UUID_SEGMENT = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/i;
 const SERVER_ERROR = new HttpError(500, 'internal_error', 'Something went wrong on our side.');
 
 function toErrorResponse(error) {
@@ -66,7 +66,7 @@ export function createMemoryServer() {
     const { method, path, token } = request;
     const route = requireRow(routes[`${method} ${path.replace(UUID_SEGMENT, ':id')}`]);
     const user = PUBLIC_ROUTE.test(path) ? undefined : requireUser(token);
-    const id = UUID_SEGMENT.exec(path)?.[0];
+    const id = UUID_SEGMENT.exec(path)?.[0].toLowerCase();
     const [status, body, contentType] = await route({ ...request, id, user });
     // A copy, so that later changes to the rows cannot reach a response that is still in transit.
     return {

@@ -1,7 +1,7 @@
 import { getLatestCalendarDate } from '../../domain/calendarDate.js';
 import { canAddSession } from '../../domain/entitlements.js';
 import { getLedgerHead, getSessionState, toCanonicalJson } from '../../domain/ledger.js';
-import { parseLedgerEntry } from '../../domain/ledgerPayload.js';
+import { parseLedgerEntry, parsePayload } from '../../domain/ledgerPayload.js';
 import { assertEntryApplies, isNextEntry } from '../../domain/ledgerRules.js';
 import { RuleViolation } from '../../domain/RuleViolation.js';
 import { resetMeasurement } from './analysis.js';
@@ -62,8 +62,9 @@ export function createLedgerRoutes(rows, switches) {
     staleSessions.forEach((row) => resetMeasurement(rows, row));
   }
 
-  async function appendEntry({ user, id: tattooId, body: entry }, allowedKinds) {
-    assertBodyFields(entry, ENTRY_FIELDS);
+  async function appendEntry({ user, id: tattooId, body }, allowedKinds) {
+    assertBodyFields(body, ENTRY_FIELDS, ['tattooId', 'createdAt']);
+    const entry = { ...body, id: body.id.toLowerCase() };
     requireTattoo(rows, user, tattooId);
     if (!allowedKinds.includes(entry.kind)) {
       throw new RuleViolation('invalid_entry', `kind must be ${allowedKinds.join(' or ')}`);
@@ -111,7 +112,7 @@ export function createLedgerRoutes(rows, switches) {
 
     'POST /tattoos/:id/sessions': async (request) => {
       const { payload } = await appendEntry(request, ['baseline', 'session']);
-      return [201, toSessionResponse(findSession(JSON.parse(payload).sessionId))];
+      return [201, toSessionResponse(findSession(parsePayload(payload).sessionId))];
     },
 
     'GET /tattoos/:id/ledger': ({ user, id }) => [

@@ -9,10 +9,13 @@ import { assertBodyFields, assertIdAvailable, HttpError } from './HttpError.js';
 import { deleteTattooRows, isPro, listSessions, listTattoos, requireTattoo } from './rows.js';
 
 const REQUIRED_FIELDS = ['id', ...TATTOO_FIELDS.filter((field) => !(field in TATTOO_DEFAULTS))];
+const IGNORED_FIELDS = ['id', 'userId', 'kdScore', 'createdAt', 'revision', 'deleted'];
+const OPTIONAL_FIELDS = [...TATTOO_FIELDS, ...IGNORED_FIELDS];
 
 const toTattooResponse = ({ creationJson, ...tattoo }) => tattoo;
 
-function normalizeTattoo(fields) {
+function normalizeTattoo(source) {
+  const fields = Object.fromEntries(TATTOO_FIELDS.map((field) => [field, source[field]]));
   assertNoFieldErrors(validateTattoo(fields));
   return { ...fields, name: fields.name.trim(), kdScore: computeKirbyDesaiScore(fields) };
 }
@@ -26,8 +29,12 @@ export function createTattooRoutes(rows) {
     'GET /tattoos': ({ user }) => [200, { tattoos: listTattoos(rows, user).map(toTattooResponse) }],
 
     'POST /tattoos': ({ user, body }) => {
-      assertBodyFields(body, REQUIRED_FIELDS, TATTOO_FIELDS);
-      const fields = { ...normalizeTattoo({ ...TATTOO_DEFAULTS, ...body }), userId: user.id };
+      assertBodyFields(body, REQUIRED_FIELDS, OPTIONAL_FIELDS);
+      const fields = {
+        ...normalizeTattoo({ ...TATTOO_DEFAULTS, ...body }),
+        id: body.id.toLowerCase(),
+        userId: user.id,
+      };
       const creationJson = toCanonicalJson(fields);
       const existing = rows.tattoos.find(({ id }) => id === fields.id);
       if (existing?.creationJson === creationJson) return [201, toTattooResponse(existing)];
@@ -52,10 +59,10 @@ export function createTattooRoutes(rows) {
     'GET /tattoos/:id': ({ user, id }) => [200, toTattooResponse(requireTattoo(rows, user, id))],
 
     'PATCH /tattoos/:id': ({ user, id, body }) => {
-      assertBodyFields(body, [], TATTOO_FIELDS);
+      assertBodyFields(body, [], OPTIONAL_FIELDS);
       const tattoo = requireTattoo(rows, user, id);
       const edited = normalizeTattoo({ ...tattoo, ...body });
-      if (TATTOO_FIELDS.some((field) => edited[field] !== tattoo[field])) edited.revision += 1;
+      if (TATTOO_FIELDS.some((field) => edited[field] !== tattoo[field])) tattoo.revision += 1;
       return [200, toTattooResponse(Object.assign(tattoo, edited))];
     },
 

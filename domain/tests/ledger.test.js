@@ -83,6 +83,15 @@ describe('replayLedger', () => {
     );
   });
 
+  test('uppercase and lowercase ids name the same session', () => {
+    const sessionId = 'abcdef00-0000-4000-8000-000000000000';
+    const entries = [
+      createPayload('session', { sessionId: sessionId.toUpperCase() }),
+      createPayload('void', { sessionId }),
+    ].map((payload, index) => ({ seq: index + 1, payload: toCanonicalJson(payload) }));
+    assert.deepEqual([...replayLedger(entries).keys()], [sessionId]);
+  });
+
   test('a void entry marks the session', () => {
     assert.equal(replaySession(createPayload('session'), createPayload('void')).isVoid, true);
   });
@@ -106,6 +115,10 @@ describe('parsing', () => {
   for (const [description, payloadText, message] of [
     ['text that is not JSON', '{', /must be JSON/],
     ['unsorted keys', JSON.stringify(createPayload('session')), /must be canonical/],
+    ['whitespace', serializeChanges().replace(':', ': '), /must be canonical/],
+    ['a repeated key', serializeChanges().replace('"note"', '"note":"A","note"'), /unique keys/],
+    ['a time without an offset', serializeChanges({ createdAt: '2026-01-01T10:00:00' }), /offset/],
+    ['February 31', serializeChanges({ createdAt: '2026-02-31T10:00:00Z' }), /createdAt must be/],
     ['an unknown key', serializeChanges({ fadePct: 50 }), /payload.fadePct is not allowed/],
     ['a missing key', serializeChanges({ note: undefined }), /payload.note must be a string/],
     [
@@ -118,6 +131,27 @@ describe('parsing', () => {
       assert.throws(() => parsePayload(payloadText), { code: 'invalid_entry', message });
     });
   }
+
+  for (const createdAt of [
+    '2026-01-01T10:00Z',
+    '2026-01-01T10:00:00+0100',
+    '2026-01-01T10:00:00-08',
+    '2026-01-01T10:00:00.123456+05:30',
+  ]) {
+    test(`accepts the time ${createdAt}`, () => {
+      assert.equal(parsePayload(serializeChanges({ createdAt })).createdAt, createdAt);
+    });
+  }
+
+  test('accepts the escapes of other serializers', () => {
+    const payloadText = serializeChanges({ note: 'NOTE' }).replace('NOTE', 'caf\\u00e9 1\\/2');
+    assert.equal(parsePayload(payloadText).note, 'café 1/2');
+  });
+
+  test('accepts the number formats of other serializers', () => {
+    const payloadText = serializeChanges().replace('"x":0.1,"y":0.1', '"x":0.0,"y":1e-05');
+    assert.deepEqual(parsePayload(payloadText).inkRect, { x: 0, y: 0.00001, w: 0.4, h: 0.4 });
+  });
 
   test('refuses an entry of another tattoo', async () => {
     await assert.rejects(

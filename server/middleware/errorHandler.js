@@ -9,12 +9,18 @@ const CODES_BY_STATUS = {
   415: 'unsupported_media_type',
 };
 
+/** The validator's own message for an unknown property does not name the property. */
+function describeRequestError({ message, errors = [] }) {
+  const unknown = errors.find(({ errorCode }) => errorCode?.startsWith('additionalProperties'));
+  return unknown ? `request${unknown.path} is not a field of this request` : message;
+}
+
 function toApiError(error) {
   if (error instanceof ApiError) return error;
   if (error instanceof RuleViolation) return new ApiError(400, error.code, error.message);
   if (error.status >= 400 && error.status < 500) {
     const code = CODES_BY_STATUS[error.status] ?? 'invalid_request';
-    return new ApiError(error.status, code, error.message);
+    return new ApiError(error.status, code, describeRequestError(error));
   }
   return new ApiError(500, 'internal_error', 'Something went wrong on our side. Try again soon.');
 }

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { getLatestCalendarDate } from '../../domain/calendarDate.js';
 import { canAddSession } from '../../domain/entitlements.js';
 import { getSessionState } from '../../domain/ledger.js';
-import { parseLedgerEntry } from '../../domain/ledgerPayload.js';
+import { parseLedgerEntry, parsePayload } from '../../domain/ledgerPayload.js';
 import { assertEntryApplies, isNextEntry } from '../../domain/ledgerRules.js';
 import { RuleViolation } from '../../domain/RuleViolation.js';
 import * as ledgerRepository from '../repositories/ledgerRepository.js';
@@ -110,7 +110,7 @@ export function createLedgerService({ pool, analysisService }) {
       runWithTattooLock(pool, { userId: caller.userId, tattooId }, async (transaction, tattoo) => {
         assertEntryKind(entry, NEW_SESSION_KINDS);
         await appendEntry(transaction, { caller, tattoo, entry });
-        const { sessionId } = JSON.parse(entry.payload);
+        const { sessionId } = parsePayload(entry.payload);
         const session = await sessionRepository.findSession(transaction, tattooId, sessionId);
         return toSessionResponse(session);
       }),

@@ -25,7 +25,8 @@ export function createSessionService({ pool }) {
 
     async getSession({ userId }, sessionId) {
       const tattooId = await sessionRepository.findTattooIdOfSession(pool, userId, sessionId);
-      const session = tattooId && (await sessionRepository.findSession(pool, tattooId, sessionId));
+      const session =
+        tattooId && (await sessionRepository.findSession(pool, tattooId, sessionId.toLowerCase()));
       return toSessionResponse(requireFound(session, 'session'));
     },
   };

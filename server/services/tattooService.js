@@ -13,7 +13,10 @@ import { ApiError, createIdConflictError, requireFound, requireSignedIn } from '
 import { computeSha256 } from './sha256.js';
 import { recordTattooChange } from './tattooRevision.js';
 
-function parseTattoo(fields) {
+/** Drops the fields that the server owns, such as `kdScore`, which a client may send along. */
+function parseTattoo(source) {
+  const fields = Object.fromEntries(TATTOO_FIELDS.map((field) => [field, source[field]]));
+  fields.id = source.id.toLowerCase();
   assertNoFieldErrors(validateTattoo(fields));
   return { ...fields, name: fields.name.trim(), kdScore: computeKirbyDesaiScore(fields) };
 }
@@ -80,7 +83,7 @@ export function createTattooService({ pool, analysisService }) {
 
     updateTattoo: ({ userId }, tattooId, changes) =>
       runWithTattooLock(pool, { userId, tattooId }, async (transaction, tattoo) => {
-        const changedTattoo = parseTattoo({ ...tattoo, ...changes });
+        const changedTattoo = parseTattoo({ ...tattoo, ...changes, id: tattoo.id });
         if (TATTOO_FIELDS.every((field) => changedTattoo[field] === tattoo[field])) return tattoo;
         await tattooRepository.updateTattoo(transaction, changedTattoo);
         return recordTattooChange(transaction, tattooId);

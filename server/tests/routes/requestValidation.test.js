@@ -14,7 +14,7 @@ describe('request validation', () => {
   for (const [name, fields] of [
     ['a number sent as a string', { skinType: '2' }],
     ['an unknown enum value', { location: 'elbow' }],
-    ['a score stated by the client', { kdScore: 4 }],
+    ['a tattoo marked as deleted', { deleted: true }],
     ['a missing field', { name: undefined }],
     ['a date with a time', { startDate: '2025-01-01T00:00:00Z' }],
   ]) {
@@ -24,6 +24,13 @@ describe('request validation', () => {
       await assertRefusal(request, 400, 'invalid_request');
     });
   }
+
+  it('names an unknown field', async () => {
+    const request = client.post('/tattoos', createTattooFields({ goalFade: 70 }));
+
+    const message = 'request/body/goalFade is not a field of this request';
+    await assertRefusal(request, 400, 'invalid_request', message);
+  });
 
   it('refuses a path id that is not a UUID', async () => {
     await assertRefusal(client.get('/tattoos/1'), 400, 'invalid_request');
