@@ -12,6 +12,8 @@ import { addDays, countDaysBetween } from './calendarDate.js';
 /** Cleared skin can be lighter than its surroundings, and ln r needs r > 0. */
 const MIN_CONTRAST_RATIO = 0.01;
 const DEFAULT_GAP_DAYS = 56;
+/** A shorter median gap comes from photos that were added on one day and left undated. */
+const MIN_GAP_DAYS = 1;
 export const FULL_CONFIDENCE_SESSION_COUNT = 5;
 const MAX_COMPLETION_DAYS = 20 * 365.25;
 /** Keeps a total such as 5.000000000000001 from rounding up to an extra session. */
@@ -70,9 +72,10 @@ export function getVisitSchedule(sessions) {
       (visit, index) =>
         countDaysBetween(visits[index].visitDate, visit.visitDate) / visit.treatmentCount,
     );
+  const isGapKnown = gaps.length >= 2 && computeMedian(gaps) >= MIN_GAP_DAYS;
   return {
     lastVisitDate: visits[visits.length - 1].visitDate,
-    gapDays: gaps.length < 2 ? DEFAULT_GAP_DAYS : computeMedian(gaps),
+    gapDays: isGapKnown ? computeMedian(gaps) : DEFAULT_GAP_DAYS,
   };
 }
 

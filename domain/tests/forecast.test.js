@@ -99,3 +99,11 @@ test('a completion date more than 20 years away is null', () => {
   );
   assert.deepEqual([remaining, completionDate], [298, null]);
 });
+
+test('a median gap of 0 counts as 56 days', () => {
+  const sessions = [baseline, first, second].map((visit) => ({
+    ...visit,
+    visitDate: '2026-01-01',
+  }));
+  assert.equal(computeForecast(sessions, 95).completionDate, '2026-08-13');
+});
