@@ -7,6 +7,7 @@ import {
   isMeasuredSession,
   listMeasuredPoints,
 } from './forecast.js';
+import { FULL_REMOVAL_FADE_PCT } from './tattoo.js';
 
 /** @typedef {import('./forecast.js').ForecastSession & {fadePct: number | null}} ProgressSession */
 /** @typedef {{amountMinor: number, currency: string}} Cost */
@@ -46,6 +47,23 @@ export function countAllTreatments({ sessions, priorTreatmentCount }) {
 }
 
 /**
+ * @param {ProgressSession[]} sessions
+ * @param {number} index
+ * @returns {number} Treatments from the baseline through `sessions[index]`.
+ */
+export function countTreatmentsThrough(sessions, index) {
+  return countTreatments(sessions.slice(0, index + 1));
+}
+
+/**
+ * @param {number} goalFadePct
+ * @returns {boolean}
+ */
+export function isCoverUpGoal(goalFadePct) {
+  return goalFadePct < FULL_REMOVAL_FADE_PCT;
+}
+
+/**
  * A reached goal stays reached while the latest measurement is within noise of it.
  * @param {ProgressTattoo} tattoo
  * @returns {ProgressSession | null} The first session that measured at or above the goal.
@@ -56,11 +74,19 @@ export function findGoalSession({ sessions, goalFadePct }) {
   return sessions.filter(isMeasuredSession).find(({ fadePct }) => fadePct >= goalFadePct) ?? null;
 }
 
-/** Derives fade from contrast, since the stored `fadePct` is clamped at 0. */
+/**
+ * @param {ProgressSession} session A measured session.
+ * @param {ProgressSession} baseline The measured baseline.
+ * @returns {number} Negative for ink darker than the baseline, where `fadePct` is clamped at 0.
+ */
+export function computeSignedFadePct(session, baseline) {
+  return 100 * (1 - session.contrast / baseline.contrast);
+}
+
 function listSignedFadePoints(sessions) {
   return listMeasuredPoints(sessions).map(({ session, treatmentNumber }) => ({
     treatmentNumber,
-    fadePct: 100 * (1 - session.contrast / sessions[0].contrast),
+    fadePct: computeSignedFadePct(session, sessions[0]),
   }));
 }
 
@@ -118,7 +144,7 @@ export function getCompletionEstimate(tattoo, today) {
   if (completionDate === null) return { status: 'too_distant', date: null };
 
   const { lastVisitDate, gapDays } = getVisitSchedule(tattoo.sessions);
-  // A forecast cached before an unsent session can be in the past although the last visit is recent.
+  // A forecast older than `sessions` can be in the past although the last visit is recent.
   const isOverdue = countDaysBetween(lastVisitDate, today) > gapDays || completionDate < today;
   if (!isOverdue) return { status: 'on_schedule', date: completionDate };
   return { status: 'overdue', date: addDays(today, Math.round((remaining - 1) * gapDays)) };

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { photoColors, radius, spacing } from '../theme';
-import { formatDate } from '../utils/dates';
+import { formatMonth } from '../utils/dates';
 import { computeInkCrop } from '../utils/inkCrop';
 import { AppText } from './AppText';
 import { Photo } from './Photo';
@@ -50,7 +50,7 @@ export function InkPhotoPair({ sessions, style }) {
           key={session.id}
           session={session}
           aspectRatio={0.8}
-          tag={formatDate(session.visitDate, 'MMM yyyy')}
+          tag={formatMonth(session.visitDate)}
           style={styles.half}
         />
       ))}

@@ -7,7 +7,7 @@ import { useActions } from '../hooks/useActions';
 import { useReminderPermission } from '../hooks/useReminderPermission';
 import { useAdapters } from '../hooks/useServices';
 import { useToday } from '../hooks/useToday';
-import { formatDate } from '../utils/dates';
+import { formatDate, formatWeekdayDate } from '../utils/dates';
 import { NextVisitSheet } from './NextVisitSheet';
 import { Row, RowGroup } from './RowGroup';
 
@@ -20,8 +20,7 @@ function describeVisit({ nextVisitDate, sessions }, today) {
   if (nextVisitDate === null) return createPrompt('Get a reminder to take your photo.');
 
   const dayCount = countDaysBetween(today, nextVisitDate);
-  if (dayCount < 0)
-    return createPrompt(`The one on ${formatDate(nextVisitDate, 'MMM d')} has passed.`);
+  if (dayCount < 0) return createPrompt(`The one on ${formatDate(nextVisitDate)} has passed.`);
   if (dayCount === 0 && sessions.some(({ visitDate }) => visitDate === today)) {
     return createPrompt('You’ve taken the photo for today’s visit.');
   }
@@ -29,7 +28,7 @@ function describeVisit({ nextVisitDate, sessions }, today) {
   return {
     isUpcoming: true,
     title: `Next visit ${relativeDay}`,
-    description: formatDate(nextVisitDate, 'EEEE, MMM d, yyyy'),
+    description: formatWeekdayDate(nextVisitDate),
   };
 }
 

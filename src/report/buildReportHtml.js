@@ -67,7 +67,8 @@ function renderSessions(sessions, thumbnails) {
               session.treatmentCount > 1 &&
               renderNote('Treatments since the last photo', session.treatmentCount)
             }
-            ${renderNote('Laser', session.laserNote)} ${renderNote('Note', session.note)}
+            ${renderNote('Laser settings', session.laserNote)}
+            ${renderNote('Clinic note', session.note)}
           </div>
         </div>
       </div>`,

@@ -16,9 +16,9 @@ export function renderCurve(tattoo) {
     html`<path d="M${plot.left},${y}H${plot.right}" stroke="${color}" />`;
   return html`<div class="block section">
     <div class="spread">
-      <h2>Fade by treatments since the first photo</h2>
+      <h2>Fade by sessions since the first photo</h2>
       <span class="secondary small">
-        Dots: measured. ${projectionPath && 'Dashes: forecast.'} Green line: goal.
+        Dots: measured. ${projectionPath && 'Dashes: projected.'} Green line: goal.
       </span>
     </div>
     <svg viewBox="0 0 ${SIZE.width} ${SIZE.height}" font-size="10" fill="${colors.textSecondary}">

@@ -5,6 +5,7 @@ import {
   getCompletionEstimate,
 } from '../../domain/progress';
 import { formatDate } from '../utils/dates';
+import { describeRemaining, toConfidencePct } from '../utils/forecastLabels';
 import { getAttributeLabel, getGoalLabel } from '../utils/tattooLabels';
 import { formatCount, formatFadePct, formatRange } from '../utils/text';
 
@@ -37,8 +38,7 @@ export function listProgressFigures(tattoo, today) {
   const { sessions, priorTreatmentCount, forecast, goalFadePct } = tattoo;
   const latestSession = findLatestMeasuredSession(sessions.slice(1));
   const completion = getCompletionEstimate(tattoo, today);
-  const remaining = completion.status === 'reached' ? 0 : forecast?.remaining;
-  const hasConfidence = remaining > 0 && forecast.confidence !== null;
+  const hasConfidence = completion.status !== 'reached' && Number.isFinite(forecast?.confidence);
   return [
     {
       label: 'Faded',
@@ -46,20 +46,23 @@ export function listProgressFigures(tattoo, today) {
       detail: latestSession ? 'Since the first photo' : 'Not measured yet',
     },
     {
-      label: 'Treatments',
+      label: 'Sessions so far',
       value: String(countAllTreatments(tattoo)),
-      detail: priorTreatmentCount > 0 ? `${priorTreatmentCount} before the first photo` : 'So far',
+      detail:
+        priorTreatmentCount > 0
+          ? `${priorTreatmentCount} before the first photo`
+          : 'Since the first photo',
     },
     {
-      label: 'Sessions left',
-      value: String(remaining ?? NO_VALUE),
+      label: 'Sessions remaining',
+      value: describeRemaining(tattoo).value,
       detail: hasConfidence
-        ? `${Math.round(forecast.confidence * 100)}% confidence`
-        : `To reach ${goalFadePct}% faded`,
+        ? `${toConfidencePct(forecast.confidence)}% confidence`
+        : `Goal: ${goalFadePct}% faded`,
     },
     {
       label: 'Estimated finish',
-      value: completion.date ? formatDate(completion.date, 'MMM yyyy') : NO_VALUE,
+      value: completion.date ? formatDate(completion.date) : NO_VALUE,
       detail: COMPLETION_DETAILS[completion.status],
     },
   ];

@@ -16,9 +16,32 @@ export function getToday() {
 
 /**
  * @param {string} date `YYYY-MM-DD`, read as local midnight, or an ISO timestamp.
- * @param {string} [pattern] A date-fns pattern.
  * @returns {string} For example "Mar 4, 2026".
  */
-export function formatDate(date, pattern = 'MMM d, yyyy') {
-  return format(parseISO(date), pattern);
+export function formatDate(date) {
+  return format(parseISO(date), 'MMM d, yyyy');
+}
+
+/**
+ * @param {string} date `YYYY-MM-DD`.
+ * @returns {string} For example "Wed, Mar 4, 2026", for appointments and date fields.
+ */
+export function formatWeekdayDate(date) {
+  return `${format(parseISO(date), 'EEE')}, ${formatDate(date)}`;
+}
+
+/**
+ * @param {string} date `YYYY-MM-DD`.
+ * @returns {string} For example "Mar 2026", for captions on small photos.
+ */
+export function formatMonth(date) {
+  return format(parseISO(date), 'MMM yyyy');
+}
+
+/**
+ * @param {string} timestamp ISO 8601.
+ * @returns {string} For example "Mar 4, 2026 at 2:05 PM", in the device's time zone.
+ */
+export function formatDateTime(timestamp) {
+  return `${formatDate(timestamp)} at ${format(parseISO(timestamp), 'h:mm a')}`;
 }

@@ -10,18 +10,19 @@ import { getSessionResultLabel, getSessionTitle } from './sessionLabels';
  *   `previousText` is set for a field that a correction changed.
  * @typedef {object} TimelineEntry
  * @property {import('../stores/tattooView').LedgerEntryView} entry
- * @property {string} title
+ * @property {string} kindLabel
+ * @property {string} title The session that the entry is about.
  * @property {string} description
  * @property {{label: string, tone: import('../theme/colors').Tone}} status
  * @property {boolean} isCurrent Whether this is the latest entry of a session that still exists.
  * @property {RecordedField[]} fields
  */
 
-const KIND_TITLES = {
+const KIND_LABELS = {
   baseline: 'First photo',
   session: 'New session',
   correction: 'Correction',
-  void: 'Session removed',
+  void: 'Removal',
 };
 
 const formatPct = (fraction) => `${Math.round(fraction * 100)}%`;
@@ -33,7 +34,7 @@ const FIELD_FORMATS = {
   visitDate: { label: 'Visit date', format: formatDate },
   treatmentCount: { label: 'Treatments since the last photo', format: String },
   isHealing: { label: 'Still healing', format: (isHealing) => (isHealing ? 'Yes' : 'No') },
-  note: { label: 'Note', format: formatNote },
+  note: { label: 'Clinic note', format: formatNote },
   laserNote: { label: 'Laser settings', format: formatNote },
   cost: { label: 'Price', format: (cost) => (cost ? formatMoney(cost) : 'None') },
   inkRect: { label: 'Ink box', format: formatRect },
@@ -86,6 +87,11 @@ function linkEntries(entries) {
   });
 }
 
+function getTitle({ payload }, session, sessions) {
+  if (!payload) return 'Unknown session';
+  return session ? getSessionTitle(session, sessions) : 'Removed session';
+}
+
 function getStatus({ entry, payload, next }, session) {
   if (!payload) return { label: 'Unreadable', tone: 'error' };
   if (entry.isUnsent) return { label: 'Waiting to upload', tone: 'warning' };
@@ -113,13 +119,12 @@ export function buildLedgerTimeline(entries, sessions) {
   const describeLink = (link) => {
     const { entry, payload, state, next } = link;
     const session = sessionsById.get(payload?.sessionId);
-    const isNamed = session && entry.kind !== 'baseline';
-    const prefix = isNamed ? `${getSessionTitle(session, sessions)}, taken` : 'Taken';
     return {
       entry,
-      title: KIND_TITLES[entry.kind] ?? 'Unknown entry',
+      kindLabel: KIND_LABELS[entry.kind] ?? 'Unknown',
+      title: getTitle(link, session, sessions),
       description: state
-        ? `${prefix} ${formatDate(state.visitDate)}`
+        ? `Taken ${formatDate(state.visitDate)}`
         : 'What this entry recorded can’t be read.',
       status: getStatus(link, session),
       isCurrent: Boolean(session) && !next,

@@ -1,3 +1,6 @@
+/** Zero-width and direction marks, which come with pasted text and can't be typed. */
+const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+
 /** Phone keyboards change case, curl quotes, join hyphens and vary emoji presentation. */
 function normalizeName(name) {
   return name
@@ -6,6 +9,7 @@ function normalizeName(name) {
     .replace(/[“”„«»]/g, '"')
     .replace(/[-–—]+/g, '-')
     .replace(/\ufe0f/g, '')
+    .replace(INVISIBLE_CHARACTERS, '')
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase();

@@ -1,18 +1,19 @@
-import { countTreatments, isMeasuredSession } from '../../domain/forecast';
-import { formatFadePct } from './text';
+import { isMeasuredSession } from '../../domain/forecast';
+import { countTreatmentsThrough } from '../../domain/progress';
+import { formatCount, formatFadePct } from './text';
 
 /**
- * @param {object} session
- * @param {object[]} sessions The tattoo's sessions, by index.
- * @returns {string} "First photo", "Session 3" or "Check-in". Sessions are numbered by the
- *   treatments since the baseline, as in the forecast.
+ * @param {import('../stores/tattooView').SessionView} session
+ * @param {import('../stores/tattooView').SessionView[]} sessions The tattoo's sessions, by index.
+ * @returns {string} "First photo", "Session 3", "Check-in", or "Unsent photo" for one that is not
+ *   in `sessions`. Sessions are numbered by the treatments since the baseline, as in the forecast.
  */
 export function getSessionTitle(session, sessions) {
   if (session.isBaseline) return 'First photo';
   const index = sessions.findIndex(({ id }) => id === session.id);
   if (index === -1) return 'Unsent photo';
   if (session.treatmentCount === 0) return 'Check-in';
-  return `Session ${countTreatments(sessions.slice(0, index + 1))}`;
+  return `Session ${countTreatmentsThrough(sessions, index)}`;
 }
 
 /**
@@ -39,4 +40,12 @@ export function getSessionResultLabel(session) {
   if (!isMeasuredSession(session)) return statusLabel;
   const label = session.isBaseline ? 'Starting point' : `${formatFadePct(session.fadePct)} faded`;
   return { ...statusLabel, label };
+}
+
+/**
+ * @param {number} photoCount
+ * @returns {string} For example "2 photos haven’t uploaded yet".
+ */
+export function describeUnsentPhotos(photoCount) {
+  return `${formatCount(photoCount, 'photo hasn’t', 'photos haven’t')} uploaded yet`;
 }

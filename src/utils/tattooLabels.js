@@ -1,4 +1,4 @@
-import { FULL_REMOVAL_FADE_PCT } from '../../domain/tattoo';
+import { isCoverUpGoal } from '../../domain/progress';
 
 /** @typedef {{value: string | number, label: string, description?: string}} AttributeOption */
 
@@ -60,5 +60,5 @@ export function getAttributeLabel(attribute, value) {
  * @returns {string} "Full removal" or "Cover-up".
  */
 export function getGoalLabel(goalFadePct) {
-  return goalFadePct >= FULL_REMOVAL_FADE_PCT ? 'Full removal' : 'Cover-up';
+  return isCoverUpGoal(goalFadePct) ? 'Cover-up' : 'Full removal';
 }

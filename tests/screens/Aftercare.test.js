@@ -114,7 +114,7 @@ describe('the next visit', () => {
   it('offers a new date once the visit has passed', async () => {
     await openAftercare([{ nextVisitDate: '2025-03-03', sessions: [{}] }]);
 
-    expect(screen.getByText('The one on Mar 3 has passed.')).toBeOnTheScreen();
+    expect(screen.getByText('The one on Mar 3, 2025 has passed.')).toBeOnTheScreen();
   });
 
   it('cancels the reminders when the date is removed', async () => {

@@ -25,7 +25,7 @@ async function openComparison({ sessions = SESSIONS, isPro = true, sessionIndex 
       { tattooId: tattoo.id, sessionId: tattoo.sessions[sessionIndex]?.id },
     ],
   });
-  await screen.findByText('Before/After');
+  await screen.findByText('Before and after');
   return app;
 }
 
@@ -63,6 +63,12 @@ describe('choosing a session', () => {
 
     expect(await screen.findByRole('img', { name: 'After, Mar 3, 2025' })).toBeOnTheScreen();
     expect(screen.getByText('1 session in 8 weeks')).toBeOnTheScreen();
+  });
+
+  it('describes a check-in by its time since the first photo, not as 0 sessions', async () => {
+    await openComparison({ sessions: [{}, { fadePct: 5, treatmentCount: 0 }] });
+
+    expect(screen.getByText('After 8 weeks')).toBeOnTheScreen();
   });
 
   it('asks for another photo when there is only the baseline', async () => {

@@ -92,6 +92,6 @@ test('disables buying while offline', async () => {
 
 test('offers no purchase to a subscriber', async () => {
   await renderPaywall({ account: { isPro: true } });
-  await expectText(/^You have Pro until Jan \d, 2099\.$/);
+  await expectText(/^Subscribed until Jan \d, 2099\.$/);
   expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
 });

@@ -28,6 +28,12 @@ describe('the subscription card', () => {
     await expectText(/^Subscribed until Jan \d, 2099\./);
   });
 
+  test('leads a subscriber to what Pro includes', async () => {
+    await renderSettings({ isPro: true });
+    await pressControl('See what Pro includes');
+    await expectText('Everything is unlocked');
+  });
+
   test('shows when a lapsed subscription ended', async () => {
     await renderSettings({ tattoos: [{}, {}] });
     await expectText(/^Your subscription ended on Jan \d, 2025\./);
@@ -100,7 +106,7 @@ describe('the recovery code', () => {
   test('is shown only once', async () => {
     await createRecoveryCode();
     await pressControl('I’ve saved it');
-    await pressControl('Recovery code. Set up');
+    await pressControl('Recovery code. Ready to use');
     await expectText('You already have a code');
     expect(screen.queryByText('Copy code')).toBeNull();
   });

@@ -9,7 +9,7 @@ describe('progress', () => {
   test('shows the fade, the Kirby-Desai range and the sessions remaining', async () => {
     await renderTattooDetail({ sessions: STEADY_SESSIONS });
     expect(screen.getByRole('img', { name: '64.0% faded' })).toBeOnTheScreen();
-    expect(screen.getByLabelText('Typical total (Kirby-Desai): 9–14')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Kirby-Desai estimate: 9–14')).toBeOnTheScreen();
     expect(screen.getByLabelText('Sessions remaining: 4')).toBeOnTheScreen();
   });
 
@@ -20,7 +20,7 @@ describe('progress', () => {
 
   test('a tattoo started midway counts its 3 earlier treatments', async () => {
     await renderTattooDetail({ priorTreatmentCount: 3, sessions: STEADY_SESSIONS });
-    expect(screen.getByLabelText('Sessions so far, with 3 earlier: 5')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Sessions so far (3 earlier): 5')).toBeOnTheScreen();
     expect(screen.getByText('Since your first photo')).toBeOnTheScreen();
   });
 
@@ -44,6 +44,12 @@ describe('progress', () => {
     await renderTattooDetail({ goalFadePct: 70, sessions: [{}, { fadePct: 40 }] });
     expect(screen.getByLabelText('Sessions remaining: 2')).toBeOnTheScreen();
   });
+});
+
+test('a name too long for the header is shown without a line limit', async () => {
+  const name = 'Mountains and compass from the road trip';
+  await renderTattooDetail({ name });
+  expect(screen.getByRole('heading', { name }).props.numberOfLines).toBeUndefined();
 });
 
 test('downloads the full baseline for a later offline capture', async () => {
@@ -144,7 +150,7 @@ describe('deletion', () => {
     await renderTattooDetail({ sessions: [{}, { status: 'pending_upload' }] });
     await pressControl('Delete tattoo');
     expect(
-      screen.getByText('1 photo hasn’t been uploaded yet and will be deleted too.'),
+      screen.getByText('1 photo hasn’t uploaded yet and will be deleted too.'),
     ).toBeOnTheScreen();
   });
 

@@ -73,6 +73,23 @@ describe('a free user', () => {
   });
 });
 
+describe('a change of subscription', () => {
+  test('a purchase returns to the unlocked forecast', async () => {
+    await renderTattooDetail({ sessions: STEADY_SESSIONS });
+    await pressControl('Unlock full forecast');
+    await pressControl('Subscribe');
+    await expectText('Dec 8, 2025');
+  });
+
+  test('a lapse locks the forecast while it is open', async () => {
+    const { server, adapters } = await renderForSubscriber(STEADY_SESSIONS);
+    server.rows.users[0].proExpiresAt = '2025-01-01T12:00:00.000Z';
+    await act(async () => adapters.connectivity.enterForeground());
+    await expectText('Unlock full forecast');
+    expect(screen.queryByText('Dec 8, 2025')).toBeNull();
+  });
+});
+
 describe('a setback', () => {
   test('of 58 remaining sessions adds that fading is slow so far', async () => {
     await renderTattooDetail({ sessions: createSessions(5) });
@@ -105,6 +122,12 @@ describe('a reached goal', () => {
     await pressControl(/^Forearm rose,/);
     await screen.findByLabelText('Edit tattoo');
     expect(screen.queryByText('You reached your goal')).toBeNull();
+  });
+
+  test('offers a free user no finish date to unlock', async () => {
+    await renderTattooDetail(tattoo);
+    await pressControl('Close');
+    expect(screen.queryByText('See when you’ll be done')).toBeNull();
   });
 
   test('stays on the screen with its date after the celebration', async () => {

@@ -44,3 +44,15 @@ test('a tattoo deleted on another device can be restored with its unsent photo',
   await waitFor(() => expect(server.rows.sessions).toMatchObject([{ status: 'done' }]));
   await expectText('Your starting point');
 });
+
+test('Aftercare asks for no first photo of a tattoo that was deleted on another device', async () => {
+  const { server, account, tattooId, setOnline, openScreen } = await captureOffline();
+  const path = `/tattoos/${tattooId}`;
+  await server.handleRequest({ method: 'DELETE', path, token: account.token });
+  await setOnline(true);
+  await expectText('Only on this phone');
+
+  await openScreen('Tabs', { screen: 'Aftercare' });
+  await expectText('Follow your healing');
+  expect(screen.queryByText(/^Take a first photo of/)).toBeNull();
+});

@@ -109,9 +109,26 @@ describe('a new tattoo', () => {
   test('saves two earlier treatments', async () => {
     const { server } = await renderNewForm();
     await fillRequiredFields();
-    await pressControl('Earlier sessions: increase');
-    await pressControl('Earlier sessions: increase');
+    await pressControl('Earlier treatments: increase');
+    await pressControl('Earlier treatments: increase');
     expect((await saveNewTattoo(server)).priorTreatmentCount).toBe(2);
+  });
+
+  test('opens the Paywall and keeps the form when the subscription lapsed meanwhile', async () => {
+    const { server, adapters, navigation } = await renderApp({
+      account: { isPro: true, tattoos: [{}] },
+      route: () => ['TattooForm', {}],
+    });
+    await fillRequiredFields();
+    server.rows.users[0].proExpiresAt = '2025-01-01T12:00:00.000Z';
+    await act(async () => adapters.connectivity.enterForeground());
+    await pressControl('Save and add photo');
+
+    expect(navigation.getRootState().routes.map(({ name }) => name)).toEqual([
+      'Tabs',
+      'TattooForm',
+      'Paywall',
+    ]);
   });
 
   test('asks before discarding typed text', async () => {

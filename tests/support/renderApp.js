@@ -8,6 +8,9 @@ import { hideToast } from '../../src/stores/toastStore';
 import { createTestAdapters } from './createTestAdapters';
 import { seedAccount } from './seedAccount';
 
+/** The tab bar and lists update on timers of up to 50 ms after a navigation. */
+const NAVIGATION_TIMER_MS = 60;
+
 /** Leaves the token and the cached lists on the device, as an earlier launch would have. */
 async function signInOnDevice(adapters, { email, password }) {
   const client = createClient(adapters);
@@ -37,6 +40,9 @@ export async function renderApp({ account: accountOptions = {}, adapters: overri
   const navigation = createNavigationContainerRef();
   render(<App adapters={adapters} navigationRef={navigation} />);
   await waitFor(() => expect(navigation.isReady()).toBe(true));
-  if (route) await act(async () => navigation.navigate(...route(account)));
+  if (route) {
+    await act(async () => navigation.navigate(...route(account)));
+    await act(() => new Promise((resolve) => setTimeout(resolve, NAVIGATION_TIMER_MS)));
+  }
   return { server, adapters, account, navigation };
 }

@@ -60,6 +60,15 @@ it('marks the entries of a removed session', () => {
   ]);
 });
 
+it('titles each entry by its session, beside its kind', () => {
+  const timeline = buildLedgerTimeline([...ENTRIES, CORRECTION], [BASELINE, SESSION]);
+  expect(timeline.map(({ title, kindLabel }) => [title, kindLabel])).toEqual([
+    ['Session 1', 'Correction'],
+    ['Session 1', 'New session'],
+    ['First photo', 'First photo'],
+  ]);
+});
+
 it('marks an unsent entry', () => {
   expect(listStatuses([...ENTRIES, { ...CORRECTION, isUnsent: true }])[0]).toBe(
     'Waiting to upload',
@@ -71,7 +80,7 @@ it('lists only the fields that a correction changed, with their earlier values',
 
   expect(fields).toEqual([
     { label: 'Still healing', text: 'Yes', previousText: 'No' },
-    { label: 'Note', text: 'None', previousText: 'Sore' },
+    { label: 'Clinic note', text: 'None', previousText: 'Sore' },
   ]);
 });
 

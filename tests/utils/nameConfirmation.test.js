@@ -7,6 +7,7 @@ test.each([
   ['a decomposed accent', 'Jose\u0301', 'José'],
   ['a long dash', 'Rose - left', 'Rose — left'],
   ['an emoji presentation selector', 'Heart \u2764', 'Heart \u2764\ufe0f'],
+  ['pasted direction marks', 'ورد', '\u2067\u200fورد\u2069'],
 ])('accepts a name that differs by %s', (_difference, typedText, name) => {
   expect(isNameConfirmed(typedText, name)).toBe(true);
 });

@@ -41,15 +41,25 @@ const extractText = (html) => html.replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ')
 
 it.each([
   'Faded 64.0% Since the first photo',
-  'Sessions left 4 40% confidence',
-  'Estimated finish Dec 2026',
+  'Sessions so far 2',
+  'Sessions remaining 4 40% confidence',
+  'Estimated finish Dec 7, 2026',
   'Kirby-Desai estimate 11 points, 9–14 sessions',
-  'Session 1 · Mar 2, 2026 40.0% faded Laser: 1064 nm Note: Sore',
+  'Session 1 · Mar 2, 2026 40.0% faded Laser settings: 1064 nm Clinic note: Sore',
   `Ledger head, entry 3 (SHA-256) ${'ab'.repeat(32)}`,
   'not a medical device',
 ])('states %j', async (text) => {
   const html = await buildHtml(createTattoo([0, 40, 64], { note: 'Sore', laserNote: '1064 nm' }));
 
+  expect(extractText(html)).toContain(text);
+});
+
+it.each([
+  ['a perfect fit', { confidence: 1 }, 'Sessions remaining 4 99% confidence'],
+  ['a very slow fit', { remaining: 2994 }, 'Sessions remaining 99+ '],
+])('caps the figures of %s as the app does', async (_description, changes, text) => {
+  const tattoo = createTattoo([0, 40, 64]);
+  const html = await buildHtml({ ...tattoo, forecast: { ...tattoo.forecast, ...changes } });
   expect(extractText(html)).toContain(text);
 });
 

@@ -13,10 +13,11 @@ import { HealingCard } from './HealingCard';
 import { TattooPicker } from './TattooPicker';
 import { TrackerPlaceholder } from './TrackerPlaceholder';
 
-/** Most recently treated first; tattoos without a photo last. */
+/** Most recently treated first; tattoos without a photo last. A refused tattoo takes no photo. */
 function listByRecency(tattoos, today) {
   const getDayCount = ({ healingStatus }) => healingStatus?.dayCount ?? Number.MAX_SAFE_INTEGER;
   return tattoos
+    .filter(({ failureMessage }) => failureMessage === null)
     .map((tattoo) => ({ ...tattoo, healingStatus: getHealingStatus(tattoo.sessions, today) }))
     .sort((left, right) => getDayCount(left) - getDayCount(right));
 }

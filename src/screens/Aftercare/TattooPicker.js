@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -5,7 +6,9 @@ import { PressableScale } from '../../components/PressableScale';
 import { useHaptics } from '../../hooks/useHaptics';
 import { layout, radius, spacing, useStyles } from '../../theme';
 
-const MAX_PILL_WIDTH = 240;
+const MAX_PILL_WIDTH = 200;
+/** How much of the previous pill stays in view beside the selected one. */
+const PREVIOUS_PILL_WIDTH = 64;
 
 /**
  * @param {{tattoos: {id: string, name: string}[], selectedId: string,
@@ -14,8 +17,18 @@ const MAX_PILL_WIDTH = 240;
 export function TattooPicker({ tattoos, selectedId, onSelect }) {
   const styles = useStyles(createStyles);
   const { playSelection } = useHaptics();
+  const scrollRef = useRef(null);
+  const offsetsRef = useRef({});
+
+  function selectTattoo(id) {
+    playSelection();
+    onSelect(id);
+    scrollRef.current.scrollTo({ x: Math.max(0, offsetsRef.current[id] - PREVIOUS_PILL_WIDTH) });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label="Tattoo"
@@ -29,9 +42,9 @@ export function TattooPicker({ tattoos, selectedId, onSelect }) {
           role="radio"
           aria-checked={id === selectedId}
           aria-label={name}
-          onPress={() => {
-            playSelection();
-            onSelect(id);
+          onPress={() => selectTattoo(id)}
+          onLayout={({ nativeEvent }) => {
+            offsetsRef.current[id] = nativeEvent.layout.x;
           }}
           style={[styles.pill, id === selectedId && styles.selectedPill]}
         >
@@ -50,7 +63,7 @@ export function TattooPicker({ tattoos, selectedId, onSelect }) {
 
 const createStyles = (colors) =>
   StyleSheet.create({
-    list: { flexGrow: 0, marginHorizontal: -layout.gutter },
+    list: { flexGrow: 0, marginHorizontal: -layout.gutter, marginBottom: spacing.sm },
     listContent: { gap: spacing.sm, paddingHorizontal: layout.gutter },
     pill: {
       minHeight: layout.minTouchTarget,

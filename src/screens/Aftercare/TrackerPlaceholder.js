@@ -47,7 +47,7 @@ export function TrackerPlaceholder({ loadStatus, tattoo }) {
       }
     : {
         description: 'Add a tattoo to count the days since each treatment and see what’s typical.',
-        label: 'Add a tattoo',
+        label: 'Add tattoo',
         route: ['TattooForm', {}],
       };
   return (

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 /**
- * A photo placed by `computeComparisonLayout` in a parent that clips it. It is scaled by its size,
+ * A photo positioned by `computeComparisonLayout` in a parent that clips it. It is scaled by its size,
  * not by a transform, because expo-image decodes only as many pixels as its view has.
  * @param {import('expo-image').ImageProps &
  *   {photoLayout: import('../../utils/comparisonLayout').PhotoLayout}} props

@@ -5,7 +5,7 @@ import { useTattoo } from '../../hooks/useTattoo';
 import { Comparison } from './Comparison';
 import { PendingComparison } from './PendingComparison';
 
-const TITLE = 'Before/After';
+const TITLE = 'Before and after';
 
 /** @param {{route: {params: {tattooId: string, sessionId?: string}}}} props */
 export function BeforeAfterScreen({ route }) {

@@ -48,7 +48,7 @@ export function PendingComparison({ tattoo }) {
       }
       title={baseline ? 'One more photo to go' : 'Start with a first photo'}
       message="Take a photo at your next visit, just before the laser, and you’ll see the two lined up here."
-      action={{ label: baseline ? 'Add a session' : 'Take first photo', onPress: addPhoto }}
+      action={{ label: baseline ? 'New session' : 'Take first photo', onPress: addPhoto }}
     />
   );
 }

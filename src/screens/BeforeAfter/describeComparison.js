@@ -1,5 +1,6 @@
 import { countDaysBetween } from '../../../domain/calendarDate';
-import { countTreatments, isMeasuredSession } from '../../../domain/forecast';
+import { isMeasuredSession } from '../../../domain/forecast';
+import { countTreatmentsThrough } from '../../../domain/progress';
 import { formatCount, formatFadePct } from '../../utils/text';
 
 const AVERAGE_MONTH_DAY_COUNT = 365.25 / 12;
@@ -12,6 +13,12 @@ function formatDuration(dayCount) {
   return formatCount(Math.round(dayCount / AVERAGE_MONTH_DAY_COUNT), 'month');
 }
 
+function formatSpan(treatmentCount, dayCount) {
+  if (treatmentCount === 0) return dayCount > 0 ? `After ${formatDuration(dayCount)}` : 'Same day';
+  const countText = formatCount(treatmentCount, 'session');
+  return dayCount > 0 ? `${countText} in ${formatDuration(dayCount)}` : countText;
+}
+
 /**
  * @param {import('../../stores/tattooView').SessionView[]} sessions By index.
  * @param {import('../../stores/tattooView').SessionView} session
@@ -19,11 +26,10 @@ function formatDuration(dayCount) {
  *   6 months", both counted from the baseline. `fadeText` is null without a measurement.
  */
 export function describeComparison(sessions, session) {
-  const treatmentCount = countTreatments(sessions.slice(0, session.index + 1));
+  const treatmentCount = countTreatmentsThrough(sessions, session.index);
   const dayCount = countDaysBetween(sessions[0].visitDate, session.visitDate);
-  const countText = formatCount(treatmentCount, 'session');
   return {
     fadeText: isMeasuredSession(session) ? formatFadePct(session.fadePct) : null,
-    spanText: dayCount > 0 ? `${countText} in ${formatDuration(dayCount)}` : countText,
+    spanText: formatSpan(treatmentCount, dayCount),
   };
 }

@@ -7,7 +7,7 @@ import { Chip } from '../../components/Chip';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { spacing } from '../../theme';
-import { formatDate } from '../../utils/dates';
+import { formatDateTime } from '../../utils/dates';
 
 /** Groups of eight digits let a hash wrap evenly and be compared by eye. */
 const formatHash = (hash) => hash.replace(/(.{8})(?=.)/g, '$1 ');
@@ -44,7 +44,7 @@ function FieldList({ fields }) {
  *   onClose: () => void}} props
  */
 export function EntrySheet({ item, brokenReason, onClose }) {
-  const { entry, title, description, status, fields } = item;
+  const { entry, kindLabel, title, description, status, fields } = item;
   const hashFields = [
     { label: 'This entry', text: entry.hash, isHash: true },
     { label: 'The entry before it', text: entry.prevHash, isHash: true },
@@ -52,9 +52,12 @@ export function EntrySheet({ item, brokenReason, onClose }) {
   return (
     <Sheet title={`Entry ${entry.seq}`} onClose={onClose}>
       <View style={styles.summary}>
+        <AppText variant="label" color="textSecondary">
+          {kindLabel}
+        </AppText>
         <AppText variant="h4">{title}</AppText>
         <AppText variant="small" color="textSecondary">
-          {`${description}\nRecorded ${formatDate(entry.createdAt, "MMM d, yyyy 'at' h:mm a")}`}
+          {`${description}\nRecorded ${formatDateTime(entry.createdAt)}`}
         </AppText>
         {!brokenReason && <Chip {...status} style={styles.chip} />}
       </View>

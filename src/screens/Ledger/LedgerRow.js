@@ -22,7 +22,7 @@ const BROKEN_STATUS = { label: 'Broken here', tone: 'error' };
  */
 export function LedgerRow({ item, isBroken, isFirst, isLast, onPress }) {
   const styles = useStyles(createStyles);
-  const { entry, title, description, isCurrent } = item;
+  const { entry, kindLabel, title, description, isCurrent } = item;
   const status = isBroken ? BROKEN_STATUS : item.status;
   const intactTone = isCurrent ? 'accent' : 'neutral';
   const recordedDate = formatDate(entry.createdAt);
@@ -33,12 +33,15 @@ export function LedgerRow({ item, isBroken, isFirst, isLast, onPress }) {
       {...{ isFirst, isLast }}
     >
       <Card
-        aria-label={`Entry ${entry.seq}, ${recordedDate}. ${title}. ${description}. ${status.label}`}
+        aria-label={`Entry ${entry.seq}, ${recordedDate}. ${kindLabel}. ${title}. ${description}. ${status.label}`}
         onPress={onPress}
         style={[styles.card, !isCurrent && styles.pastCard, isBroken && styles.brokenCard]}
       >
         <View style={styles.row}>
-          <AppText variant="label" color="textSecondary">{`Entry ${entry.seq}`}</AppText>
+          <AppText
+            variant="label"
+            color="textSecondary"
+          >{`Entry ${entry.seq} · ${kindLabel}`}</AppText>
           <AppText variant="caption" color="textSecondary">
             {recordedDate}
           </AppText>

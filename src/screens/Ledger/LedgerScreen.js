@@ -118,7 +118,7 @@ function LedgerTimeline({ tattoo }) {
             message="Your first photo starts the ledger."
           />
         }
-        // Keeping the first row in place would push a new verdict out of view.
+        // Anchoring the first row would push a new verdict out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.listContent}
       />

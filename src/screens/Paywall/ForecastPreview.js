@@ -37,9 +37,9 @@ export function ForecastPreview() {
       <View style={styles.header}>
         <View>
           <AppText variant="label" color="textSecondary">
-            Likely finish
+            Estimated finish
           </AppText>
-          <AppText variant="h2">{formatDate(tattoo.forecast.completionDate, 'MMMM yyyy')}</AppText>
+          <AppText variant="h2">{formatDate(tattoo.forecast.completionDate)}</AppText>
         </View>
         <Chip label="Example" />
       </View>

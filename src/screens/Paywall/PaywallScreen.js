@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { useAccount } from '../../hooks/useAccount';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { showToast } from '../../stores/toastStore';
 import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
@@ -16,6 +17,8 @@ import { BenefitList } from './BenefitList';
 import { ForecastPreview } from './ForecastPreview';
 import { useCheckout } from './useCheckout';
 
+/** In a shorter window, the preview would push every benefit out of view. */
+const MIN_PREVIEW_FIRST_WINDOW_HEIGHT = 720;
 const HEADLINES = {
   forecast: 'See your finish date',
   tattoos: 'Track every tattoo',
@@ -25,10 +28,14 @@ const HEADLINES = {
 
 /** @param {import('@react-navigation/native-stack').NativeStackScreenProps} props */
 export function PaywallScreen({ navigation, route }) {
-  const feature = route.params?.feature ?? 'forecast';
+  const feature = route.params?.feature;
   const { isPro, user } = useAccount();
   const { playSuccess } = useHaptics();
   const [wasProOnOpen] = useState(isPro);
+  const isAlreadySubscribed = isPro && wasProOnOpen;
+  const isLargeText = useIsLargeText();
+  const isPreviewFirst =
+    useWindowDimensions().height >= MIN_PREVIEW_FIRST_WINDOW_HEIGHT && !isLargeText;
 
   // Follows the account, not the button, so that a pending purchase also closes the screen.
   useEffect(() => {
@@ -38,15 +45,14 @@ export function PaywallScreen({ navigation, route }) {
     navigation.goBack();
   }, [isPro, wasProOnOpen, navigation, playSuccess]);
 
-  const footer =
-    isPro && wasProOnOpen ? (
-      <>
-        <Banner tone="success" message={`You have Pro until ${formatDate(user.proExpiresAt)}.`} />
-        <Button label="Done" onPress={navigation.goBack} />
-      </>
-    ) : (
-      <CheckoutFooter />
-    );
+  const footer = isAlreadySubscribed ? (
+    <>
+      <Banner tone="success" message={`Subscribed until ${formatDate(user.proExpiresAt)}.`} />
+      <Button label="Done" onPress={navigation.goBack} />
+    </>
+  ) : (
+    <CheckoutFooter />
+  );
   return (
     <Screen
       header={<StackHeader title="Fadeline Pro" backIcon={X} backLabel="Close" />}
@@ -54,10 +60,13 @@ export function PaywallScreen({ navigation, route }) {
       contentStyle={styles.content}
     >
       <AppText role="heading" variant="h1" isCentered>
-        {HEADLINES[feature]}
+        {isAlreadySubscribed
+          ? 'Everything is unlocked'
+          : (HEADLINES[feature] ?? 'Get the full picture')}
       </AppText>
-      <ForecastPreview />
+      {isPreviewFirst && <ForecastPreview />}
       <BenefitList feature={feature} />
+      {!isPreviewFirst && <ForecastPreview />}
       <AppText variant="small" color="textSecondary" isCentered>
         Renews automatically until you cancel it in your app store. Your photos and records stay
         yours either way.

@@ -12,11 +12,11 @@ import { Section } from '../../components/Section';
 import { useActions } from '../../hooks/useActions';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { formatCount } from '../../utils/text';
+import { describeUnsentPhotos } from '../../utils/sessionLabels';
 
 function getUnsentTitle(unsentPhotoCount) {
-  if (unsentPhotoCount === 0) return 'Some changes haven’t uploaded yet';
-  return `${formatCount(unsentPhotoCount, 'photo hasn’t', 'photos haven’t')} uploaded yet`;
+  if (unsentPhotoCount === 0) return 'Some changes haven’t synced yet';
+  return describeUnsentPhotos(unsentPhotoCount);
 }
 
 /** @param {{user: {email: string, hasPassword: boolean, hasRecoveryCode: boolean}}} props */
@@ -47,7 +47,7 @@ export function AccountSection({ user }) {
           <Row
             icon={KeyRound}
             title="Recovery code"
-            description={user.hasRecoveryCode ? 'Set up' : 'Not set up yet'}
+            description={user.hasRecoveryCode ? 'Ready to use' : 'Not set up yet'}
             onPress={() => navigation.navigate('RecoveryCode')}
           />
         )}

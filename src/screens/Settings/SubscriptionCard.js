@@ -15,6 +15,7 @@ function describePlan({ proExpiresAt }, isPro) {
       title: 'Fadeline Pro',
       chip: { label: 'Active', tone: 'success' },
       message: `Subscribed until ${formatDate(proExpiresAt)}. Manage or cancel it in your app store.`,
+      buttonLabel: 'See what Pro includes',
     };
   }
   if (proExpiresAt) {
@@ -49,7 +50,11 @@ export function SubscriptionCard({ user, isPro }) {
         </AppText>
         <AppText color="textSecondary">{message}</AppText>
       </View>
-      {buttonLabel && <Button label={buttonLabel} onPress={() => navigation.navigate('Paywall')} />}
+      <Button
+        variant={isPro ? 'tinted' : 'primary'}
+        label={buttonLabel}
+        onPress={() => navigation.navigate('Paywall')}
+      />
     </Card>
   );
 }

@@ -29,9 +29,9 @@ export function CostSection({ tattoo }) {
           />
           {estimate && (
             <Figure
-              label="Still to pay"
+              label="Likely cost to finish"
               value={formatMoney(estimate.total)}
-              explanation={`Likely ${tattoo.forecast.remaining} more at ${formatMoney(estimate.perTreatment)}`}
+              explanation={`${formatCount(tattoo.forecast.remaining, 'session')} at ${formatMoney(estimate.perTreatment)}`}
             />
           )}
         </TileGrid>

@@ -8,15 +8,14 @@ import { TextField } from '../../components/TextField';
 import { useActions } from '../../hooks/useActions';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { isNameConfirmed } from '../../utils/nameConfirmation';
-import { formatCount } from '../../utils/text';
+import { describeUnsentPhotos } from '../../utils/sessionLabels';
 
 function getUnsentPhotoWarning({ sessions, rejectedSessions }) {
   const unsentCount = [...sessions, ...rejectedSessions].filter(
     ({ status, canRetryUpload }) => status === 'pending_upload' || canRetryUpload,
   ).length;
   if (unsentCount === 0) return null;
-  const subject = formatCount(unsentCount, 'photo hasn’t', 'photos haven’t');
-  return `${subject} been uploaded yet and will be deleted too.`;
+  return `${describeUnsentPhotos(unsentCount)} and will be deleted too.`;
 }
 
 /** @param {{tattoo: import('../../stores/tattooView').TattooView, onClose: () => void}} props */

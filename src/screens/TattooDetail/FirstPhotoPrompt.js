@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { StateMessage } from '../../components/StateMessage';
 import { radius } from '../../theme';
 
-/** Takes the place of the hero photo while the tattoo has no baseline. */
+/** Replaces the hero photo while the tattoo has no baseline. */
 export function FirstPhotoPrompt() {
   return (
     <Card style={styles.card}>

@@ -23,7 +23,8 @@ import { describeCompletion, describeConfidence, getSlowFadeMessage } from './pr
 export function ForecastSection({ tattoo, onSelectSession }) {
   const { isPro } = useAccount();
   const { remaining = null, k = null } = tattoo.forecast ?? {};
-  if (remaining === null && findGoalSession(tattoo)) return null;
+  // After the goal, only a subscriber's curve is left to show.
+  if (k === null && findGoalSession(tattoo)) return null;
 
   let content = <ForecastCard tattoo={tattoo} onSelectSession={onSelectSession} />;
   if (remaining === null) content = <PendingForecast description={getNoFitReason(tattoo)} />;

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { countAllTreatments, findGoalSession } from '../../../domain/progress';
+import { countTreatmentsThrough, findGoalSession } from '../../../domain/progress';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FadeRing } from '../../components/FadeRing';
@@ -43,8 +43,8 @@ export function GoalCelebration({ tattoo }) {
     navigation.navigate('BeforeAfter', { tattooId: tattoo.id, sessionId: goalSession.id });
   }
 
-  const sessions = tattoo.sessions.slice(0, tattoo.sessions.indexOf(goalSession) + 1);
-  const sessionCountText = formatCount(countAllTreatments({ ...tattoo, sessions }), 'session');
+  const { sessions, priorTreatmentCount } = tattoo;
+  const treatmentCount = priorTreatmentCount + countTreatmentsThrough(sessions, goalSession.index);
   return (
     <ModalSurface placement="center" onClose={closeDialog}>
       <InkPhotoPair sessions={[sessions[0], goalSession]} style={styles.photos} />
@@ -56,7 +56,7 @@ export function GoalCelebration({ tattoo }) {
           You reached your goal
         </AppText>
         <AppText color="textSecondary" isCentered>
-          {`It took ${sessionCountText} and a lot of patience. ${getGoalAdvice(tattoo.goalFadePct)}`}
+          {`It took ${formatCount(treatmentCount, 'session')} and a lot of patience. ${getGoalAdvice(tattoo.goalFadePct)}`}
         </AppText>
       </View>
       <View style={styles.texts}>

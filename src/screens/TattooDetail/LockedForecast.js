@@ -19,7 +19,7 @@ const SAMPLE_POINTS = [
   { cx: 120, cy: 50 },
 ];
 
-/** What a free user sees in place of the forecast. */
+/** What a free user sees instead of the forecast. */
 export function LockedForecast() {
   const navigation = useNavigation();
   const { colors } = useTheme();

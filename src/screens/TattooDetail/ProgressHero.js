@@ -1,8 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { countTreatments } from '../../../domain/forecast';
-import { findLatestMeasuredSession } from '../../../domain/progress';
+import { countTreatmentsThrough, findLatestMeasuredSession } from '../../../domain/progress';
 import { AppText } from '../../components/AppText';
 import { FadeRing } from '../../components/FadeRing';
 import { InkPhoto } from '../../components/InkPhoto';
@@ -24,7 +23,7 @@ const UNFINISHED_PHOTO_TAGS = {
 
 function getHeadline({ sessions, priorTreatmentCount }, session) {
   if (session.isBaseline) return 'Your starting point';
-  const treatmentCount = countTreatments(sessions.slice(0, sessions.indexOf(session) + 1));
+  const treatmentCount = countTreatmentsThrough(sessions, session.index);
   if (priorTreatmentCount > 0 || treatmentCount === 0) return 'Since your first photo';
   return `After ${formatCount(treatmentCount, 'session')}`;
 }

@@ -3,26 +3,17 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Zap from 'lucide-react-native/icons/zap';
 
 import { getSessionRange } from '../../../domain/kirbyDesai';
-import { countAllTreatments, findGoalSession } from '../../../domain/progress';
+import { countAllTreatments } from '../../../domain/progress';
 import { StatTile, TileGrid } from '../../components/Tiles';
+import { describeRemaining } from '../../utils/forecastLabels';
 import { formatRange } from '../../utils/text';
-
-const MAX_DISPLAYED_REMAINING = 99;
-
-function getRemainingStat(tattoo) {
-  if (findGoalSession(tattoo)) return { value: 'Done', label: 'Goal reached' };
-  const remaining = tattoo.forecast?.remaining ?? null;
-  if (remaining === null) return { value: '–', label: 'Need more sessions' };
-  const value = remaining > MAX_DISPLAYED_REMAINING ? `${MAX_DISPLAYED_REMAINING}+` : remaining;
-  return { value: String(value), label: 'Sessions remaining' };
-}
 
 /** @param {{tattoo: import('../../stores/tattooView').TattooView}} props */
 export function ProgressStats({ tattoo }) {
   const { priorTreatmentCount } = tattoo;
   const completedLabel =
     priorTreatmentCount > 0
-      ? `Sessions so far, with ${priorTreatmentCount} earlier`
+      ? `Sessions so far (${priorTreatmentCount} earlier)`
       : 'Sessions so far';
   return (
     <TileGrid columnCount={3}>
@@ -31,9 +22,9 @@ export function ProgressStats({ tattoo }) {
         icon={Ruler}
         tone="info"
         value={formatRange(getSessionRange(tattoo.kdScore))}
-        label="Typical total (Kirby-Desai)"
+        label="Kirby-Desai estimate"
       />
-      <StatTile icon={Flag} tone="success" {...getRemainingStat(tattoo)} />
+      <StatTile icon={Flag} tone="success" {...describeRemaining(tattoo)} />
     </TileGrid>
   );
 }

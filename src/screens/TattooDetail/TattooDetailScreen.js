@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { countCharacters } from '../../../domain/validation';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -14,10 +15,12 @@ import { Row, RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { useTattoo } from '../../hooks/useTattoo';
 import { showToast } from '../../stores/toastStore';
 import { layout, spacing } from '../../theme';
+import { DISCLAIMER_TEXT } from '../../utils/disclaimer';
 import { DeleteTattooDialog } from './DeleteTattooDialog';
 import { GoalCelebration } from './GoalCelebration';
 import { SessionTimelineItem } from './SessionTimelineItem';
@@ -25,11 +28,14 @@ import { TattooOverview } from './TattooOverview';
 
 /** FlashList otherwise scrolls by one row whenever a new session is inserted at the top. */
 const NO_SCROLL_ANCHORING = { disabled: true };
+/** What the header's two lines hold on the narrowest phone. */
+const MAX_HEADER_NAME_LENGTH = { regularText: 26, largeText: 14 };
 
 /** @param {import('@react-navigation/native-stack').NativeStackScreenProps<object>} props */
 export function TattooDetailScreen({ navigation, route }) {
   const { tattooId } = route.params;
   const tattoo = useTattoo(tattooId);
+  const isLargeText = useIsLargeText();
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   // Downloads the baseline now, so that the capture overlay works later without a connection.
   usePhotoUri(tattoo?.canAddSession ? tattoo.sessions[0]?.photoKey : null, 'full');
@@ -46,6 +52,9 @@ export function TattooDetailScreen({ navigation, route }) {
   if (!tattoo) return <RemovedItemScreen itemName="tattoo" />;
 
   const { sessions, canAddSession } = tattoo;
+  const isNameInHeader =
+    countCharacters(tattoo.name) <=
+    MAX_HEADER_NAME_LENGTH[isLargeText ? 'largeText' : 'regularText'];
   const timeline = [...sessions, ...tattoo.rejectedSessions].reverse();
   const openSession = ({ id }) => navigation.navigate('Session', { tattooId, sessionId: id });
 
@@ -63,7 +72,9 @@ export function TattooDetailScreen({ navigation, route }) {
   );
   return (
     <Screen
-      header={<StackHeader title={tattoo.name} action={editButton} />}
+      header={
+        <StackHeader title={isNameInHeader ? tattoo.name : 'Your tattoo'} action={editButton} />
+      }
       footer={
         <Button
           label={sessions.length > 0 || tattoo.failureMessage ? 'New session' : 'Take first photo'}
@@ -86,7 +97,9 @@ export function TattooDetailScreen({ navigation, route }) {
             onPress={() => openSession(item)}
           />
         )}
-        ListHeaderComponent={<TattooOverview tattoo={tattoo} onSelectSession={openSession} />}
+        ListHeaderComponent={
+          <TattooOverview tattoo={tattoo} hasName={!isNameInHeader} onSelectSession={openSession} />
+        }
         ListFooterComponent={<TimelineFooter onDelete={() => setIsDeleteDialogOpen(true)} />}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         refreshControl={<SyncRefreshControl />}
@@ -109,7 +122,7 @@ function TimelineFooter({ onDelete }) {
         <Row icon={Trash} tone="error" title="Delete tattoo" onPress={onDelete} />
       </RowGroup>
       <AppText variant="small" color="textSecondary" isCentered>
-        These figures are estimates, not medical advice. Follow your provider’s guidance.
+        {DISCLAIMER_TEXT}
       </AppText>
     </View>
   );

@@ -3,6 +3,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { StyleSheet, View } from 'react-native';
 
 import { findGoalSession } from '../../../domain/progress';
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { NextVisitCard } from '../../components/NextVisitCard';
 import { RecoveryCodeOffer } from '../../components/RecoveryCodeOffer';
@@ -20,10 +21,10 @@ import { TattooProblems } from './TattooProblems';
 
 /**
  * Everything above the session timeline, down to its heading.
- * @param {{tattoo: import('../../stores/tattooView').TattooView,
- *   onSelectSession: (session: object) => void}} props
+ * @param {{tattoo: import('../../stores/tattooView').TattooView, hasName: boolean,
+ *   onSelectSession: (session: object) => void}} props `hasName` heads it with the tattoo's name.
  */
-export function TattooOverview({ tattoo, onSelectSession }) {
+export function TattooOverview({ tattoo, hasName, onSelectSession }) {
   const hasBaseline = tattoo.sessions.length > 0;
   const hasTimeline = hasBaseline || tattoo.rejectedSessions.length > 0;
   const note = getProgressNote(tattoo);
@@ -31,6 +32,11 @@ export function TattooOverview({ tattoo, onSelectSession }) {
   return (
     <View style={styles.overview}>
       <View style={styles.summary}>
+        {hasName && (
+          <AppText role="heading" variant="h2">
+            {tattoo.name}
+          </AppText>
+        )}
         <SyncStatusChip />
         <TattooProblems tattoo={tattoo} />
         {hasBaseline && <ProgressHero tattoo={tattoo} />}

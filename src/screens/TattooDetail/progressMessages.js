@@ -3,16 +3,15 @@ import {
   detectFadeSetback,
   findGoalSession,
   getCompletionEstimate,
+  isCoverUpGoal,
   SLOW_REMAINING_COUNT,
 } from '../../../domain/progress';
-import { FULL_REMOVAL_FADE_PCT } from '../../../domain/tattoo';
 import { formatDate } from '../../utils/dates';
+import { toConfidencePct } from '../../utils/forecastLabels';
 import { formatCount } from '../../utils/text';
 
 /** @typedef {import('../../stores/tattooView').TattooView} TattooView */
 
-/** A perfect fit to past photos does not make the future certain. */
-const MAX_CONFIDENCE_PCT = 99;
 const CONFIDENCE_LEVELS = [
   { minPct: 75, label: 'High' },
   { minPct: 40, label: 'Medium' },
@@ -24,7 +23,7 @@ const CONFIDENCE_LEVELS = [
  * @returns {string}
  */
 export function getGoalAdvice(goalFadePct) {
-  return goalFadePct < FULL_REMOVAL_FADE_PCT
+  return isCoverUpGoal(goalFadePct)
     ? 'Ask your provider and your tattoo artist when your skin is ready for the new design.'
     : 'Your provider can tell you whether any last traces are worth treating.';
 }
@@ -107,7 +106,7 @@ export function describeCompletion(tattoo, today) {
  * @returns {{confidencePct: number, level: string, explanation: string}}
  */
 export function describeConfidence({ sessions, forecast }) {
-  const confidencePct = Math.min(MAX_CONFIDENCE_PCT, Math.round(forecast.confidence * 100));
+  const confidencePct = toConfidencePct(forecast.confidence);
   const level = CONFIDENCE_LEVELS.find(({ minPct }) => confidencePct >= minPct);
   const photoCount = listMeasuredPoints(sessions).length - 1;
   const photoCountText = formatCount(photoCount, 'follow-up photo');

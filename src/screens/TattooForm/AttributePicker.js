@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { ErrorText } from '../../components/ErrorText';
 import { CheckMark, OptionCard } from '../../components/OptionCard';
 import { Section } from '../../components/Section';
 import { TileGrid } from '../../components/Tiles';
@@ -32,11 +33,7 @@ export function AttributePicker({ control, attribute, title, description }) {
   const options = ATTRIBUTE_OPTIONS[attribute];
   return (
     <Section title={title} description={description}>
-      {fieldState.error && (
-        <AppText role="alert" aria-live="polite" variant="smallStrong" color="error">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <ErrorText variant="smallStrong" message={fieldState.error?.message} />
       <View role="radiogroup" aria-label={title}>
         <TileGrid columnCount={getColumnCount(options.length, width)}>
           {options.map(({ value, label, description: optionDescription }) => (

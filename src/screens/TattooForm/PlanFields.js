@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_PRIOR_TREATMENT_COUNT, MIN_GOAL_FADE_PCT } from '../../../domain/limits';
+import { isCoverUpGoal } from '../../../domain/progress';
 import { COVER_UP_FADE_PCT, FULL_REMOVAL_FADE_PCT } from '../../../domain/tattoo';
 import { DateField } from '../../components/DateField';
 import { OptionCard } from '../../components/OptionCard';
@@ -19,7 +20,7 @@ export function PlanFields({ control }) {
   const { field: goal } = useController({ control, name: 'goalFadePct' });
   const { field: startDate, fieldState } = useController({ control, name: 'startDate' });
   const { field: priorCount } = useController({ control, name: 'priorTreatmentCount' });
-  const isCoverUp = goal.value < FULL_REMOVAL_FADE_PCT;
+  const isCoverUp = isCoverUpGoal(goal.value);
   return (
     <>
       <Section title="What’s your goal?">
@@ -52,8 +53,8 @@ export function PlanFields({ control }) {
       </Section>
       <Section title="Already started?" description="If not, leave these as they are.">
         <Stepper
-          label="Earlier sessions"
-          description="Laser sessions before your first photo"
+          label="Earlier treatments"
+          description="Before your first photo"
           value={priorCount.value}
           onChange={priorCount.onChange}
           min={0}

@@ -17,6 +17,7 @@ import { useActions } from '../../hooks/useActions';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useTattoo } from '../../hooks/useTattoo';
+import { useTattooList } from '../../hooks/useTattooList';
 import { showToast } from '../../stores/toastStore';
 import { spacing } from '../../theme';
 import { createFormResolver } from '../../utils/createFormResolver';
@@ -54,6 +55,7 @@ export function TattooFormScreen({ navigation, route }) {
 
 function TattooForm({ tattoo, navigation }) {
   const { createTattoo, updateTattoo } = useActions();
+  const { canAddTattoo } = useTattooList();
   const { playSuccess, playError } = useHaptics();
   const [initialValues] = useState(() => getInitialValues(tattoo));
   const { control, handleSubmit, formState } = useForm({ defaultValues: initialValues, resolver });
@@ -79,6 +81,11 @@ function TattooForm({ tattoo, navigation }) {
   }
 
   const save = useAsyncTask(async (values) => {
+    // The subscription can lapse, or another device can add a tattoo, while the form is open.
+    if (!tattoo && !canAddTattoo) {
+      navigation.navigate('Paywall', { feature: 'tattoos' });
+      return;
+    }
     const fields = { ...values, name: values.name.trim() };
     await (tattoo ? saveChanges(fields) : saveNewTattoo(fields));
     playSuccess();

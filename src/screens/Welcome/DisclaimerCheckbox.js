@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { ErrorText } from '../../components/ErrorText';
 import { CheckMark } from '../../components/OptionCard';
 import { PressableScale } from '../../components/PressableScale';
 import { useHaptics } from '../../hooks/useHaptics';
@@ -34,11 +35,7 @@ export function DisclaimerCheckbox({ control }) {
           {LABEL}
         </AppText>
       </PressableScale>
-      {fieldState.error && (
-        <AppText role="alert" aria-live="polite" variant="small" color="error">
-          {fieldState.error.message}
-        </AppText>
-      )}
+      <ErrorText message={fieldState.error?.message} />
     </View>
   );
 }
