@@ -16,7 +16,7 @@ import { registerPhoto, TURNED_SEARCH, UPRIGHT_SEARCH } from './registration/reg
 
 /**
  * @typedef {object} Alignment
- * @property {number} centerX Where the centre of the baseline's ink box lies in this photo, 0 to 1.
+ * @property {number} centerX Where the center of the baseline's ink box lies in this photo, 0 to 1.
  * @property {number} centerY
  * @property {number} scale The length in this photo, in its widths, of one baseline photo width.
  * @property {number} rotationDeg How far clockwise the tattoo is turned relative to the baseline.

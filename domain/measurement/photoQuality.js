@@ -46,11 +46,12 @@ const PROBLEMS = {
   brighter: {
     code: 'light_differs',
     message:
-      'This photo is much brighter than your baseline. Try the same spot and light as before.',
+      'This photo is much brighter than your first photo. Try the same spot and light as before.',
   },
   darker: {
     code: 'light_differs',
-    message: 'This photo is much darker than your baseline. Try the same spot and light as before.',
+    message:
+      'This photo is much darker than your first photo. Try the same spot and light as before.',
   },
 };
 

@@ -47,7 +47,7 @@ function getBorderIndexes({ width, height }) {
   return indexes;
 }
 
-/** Finds the thick areas without skin that touch the border of the grid but not its centre. */
+/** Finds the thick areas without skin that touch the border of the grid but not its center. */
 function findBackground(skinMask, grid) {
   const radius = Math.ceil(BACKGROUND_RADIUS_RATIO * getMeanSide(grid.inkBox));
   const thickMask = invertMask(dilateMask(skinMask, grid, radius));

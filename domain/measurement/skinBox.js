@@ -10,7 +10,7 @@ const MAX_OUTLIER_RATIO = 0.06;
 /** Skin of every tone has more red than green or blue; this allows for a cool light. */
 const MIN_RED_EXCESS = -0.04;
 /** A wall or a sheet has less red excess than this, where the skin has over twice as much. */
-const MAX_GREY_RED_EXCESS = 0.03;
+const MAX_GRAY_RED_EXCESS = 0.03;
 /** Shading does not make the skin box this many times darker than the skin in the ink box. */
 const MAX_SHADING_RATIO = 1.9;
 /** The lightest tenth of the ink box stands for its bare skin. */
@@ -43,15 +43,15 @@ function getRedExcess({ data, channelCount }, indexes) {
 function hasSkinColor(image, indexes, bareSkinIndexes) {
   const { overGreen, overBlue } = getRedExcess(image, indexes);
   const bareSkinOverBlue = getRedExcess(image, bareSkinIndexes).overBlue;
-  const isGreyBesideSkin =
-    overBlue < MAX_GREY_RED_EXCESS && bareSkinOverBlue > 2 * MAX_GREY_RED_EXCESS;
-  return Math.min(overGreen, overBlue) >= MIN_RED_EXCESS && !isGreyBesideSkin;
+  const isGrayBesideSkin =
+    overBlue < MAX_GRAY_RED_EXCESS && bareSkinOverBlue > 2 * MAX_GRAY_RED_EXCESS;
+  return Math.min(overGreen, overBlue) >= MIN_RED_EXCESS && !isGrayBesideSkin;
 }
 
 /**
  * @param {import('./region.js').Photo} photo
  * @param {import('./region.js').PreparedPhoto} preparedPhoto The same photo.
- * @returns {boolean} False when the skin box is uneven, is not the colour of skin, or is far darker
+ * @returns {boolean} False when the skin box is uneven, is not the color of skin, or is far darker
  *   than the skin in the ink box.
  */
 export function isSkinBoxPlain(photo, { lightness, inkBox, skinL }) {

@@ -94,7 +94,7 @@ export function sumMasked(values, mask) {
 }
 
 /**
- * Resamples a mask by nearest neighbour. Pixels that map outside the source are 0.
+ * Resamples a mask by nearest neighbor. Pixels that map outside the source are 0.
  * @param {Mask} mask
  * @param {Size} sourceSize
  * @param {import('./transform.js').Transform} outputToSource

@@ -5,13 +5,17 @@ import { invertMask } from './mask.js';
  * @typedef {import('./raster.js').Size} Size
  */
 
+/** Dilates each row with a moving count and transposes, so that two calls dilate both axes. */
 function dilateRowsAndTranspose(mask, width, height, radius) {
   const output = new Uint8Array(mask.length);
   for (let y = 0; y < height; y++) {
-    let lastSetX = -width - radius;
-    for (let x = -radius; x < width; x++) {
-      if (x + radius < width && mask[y * width + x + radius]) lastSetX = x + radius;
-      if (x >= 0 && x - lastSetX <= radius) output[x * height + y] = 1;
+    const first = y * width;
+    let count = 0;
+    for (let x = 0; x < Math.min(radius, width); x++) count += mask[first + x];
+    for (let x = 0, target = y; x < width; x++, target += height) {
+      if (x + radius < width) count += mask[first + x + radius];
+      output[target] = Math.min(count, 1);
+      if (x >= radius) count -= mask[first + x - radius];
     }
   }
   return output;

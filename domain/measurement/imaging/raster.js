@@ -127,7 +127,7 @@ export function subtractRasters(minuend, subtrahend) {
 /**
  * @param {Size} size
  * @param {Rect} rect In pixels.
- * @returns {number[]} The indexes of the pixels whose centres lie in `rect`; at least one.
+ * @returns {number[]} The indexes of the pixels whose centers lie in `rect`; at least one.
  */
 export function getRectIndexes({ width, height }, { x, y, w, h }) {
   const left = clampValue(Math.round(x), 0, width - 1);

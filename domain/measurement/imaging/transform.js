@@ -112,7 +112,7 @@ export function getMeanSide({ w, h }) {
 /**
  * @param {Rect} rect
  * @param {number} factor
- * @returns {Rect} `rect` scaled about its centre.
+ * @returns {Rect} `rect` scaled about its center.
  */
 export function scaleRect({ x, y, w, h }, factor) {
   return {

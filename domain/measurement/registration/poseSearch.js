@@ -57,7 +57,7 @@ function searchShifts(template, { values, width }, transform) {
 }
 
 /**
- * Tries every combination of scale, rotation and shift about the centre of `detail`.
+ * Tries every combination of scale, rotation and shift about the center of `detail`.
  * @param {import('./template.js').Template} template
  * @param {import('../imaging/raster.js').Raster} detail Of the size that `getSearchSize` returns.
  * @returns {import('./template.js').Match[]} The best shift of each scale and rotation, by

@@ -4,7 +4,7 @@ import { getMean } from '../imaging/statistics.js';
 /**
  * @typedef {import('../imaging/raster.js').Raster} Raster
  * @typedef {{xs: Float32Array, ys: Float32Array, values: Float32Array}} Template
- *   Sample points relative to the centre of a raster. `values` has zero mean and unit norm.
+ *   Sample points relative to the center of a raster. `values` has zero mean and unit norm.
  * @typedef {{transform: import('../imaging/transform.js').Transform, correlation: number}} Match
  *   `transform` maps template points to the pixels of the raster that was searched.
  */

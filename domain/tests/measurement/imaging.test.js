@@ -32,7 +32,7 @@ const toRaster = (width, values) => ({
 });
 
 describe('convertToLightness', () => {
-  test('gives the CIELAB L* of black, white, grey and the primaries', () => {
+  test('gives the CIELAB L* of black, white, gray and the primaries', () => {
     const data = [0, 0, 0, 255, 255, 255, 119, 119, 119, 255, 0, 0, 0, 255, 0, 0, 0, 255];
     const { values } = convertToLightness({ data, width: 6, height: 1, channelCount: 3 });
     assert.deepEqual(roundValues(values), [0, 100, 50.03, 53.23, 87.74, 32.3]);
@@ -46,7 +46,7 @@ describe('convertToLightness', () => {
 });
 
 describe('rasters', () => {
-  test('sampling interpolates between pixel centres', () => {
+  test('sampling interpolates between pixel centers', () => {
     assert.equal(sampleRaster(toRaster(2, [0, 10, 20, 30]), 1, 1), 15);
   });
 
@@ -62,7 +62,7 @@ describe('rasters', () => {
     );
   });
 
-  test('blurring spreads a pixel evenly over its neighbours', () => {
+  test('blurring spreads a pixel evenly over its neighbors', () => {
     assert.deepEqual(
       roundValues(blurRaster(toRaster(5, [0, 0, 9, 0, 0]), 1).values),
       [0, 3, 3, 3, 0],

@@ -5,7 +5,7 @@ import { findConnectedSkin } from '../../measurement/connectedSkin.js';
 import { convertToLightness } from '../../measurement/imaging/lightness.js';
 import { analyzeInk } from '../../measurement/inkAnalysis.js';
 import { assertBelow, assertNear } from './fixtures/assertions.js';
-import { createPatchPhoto, fillRect, getGreyColor } from './fixtures/pixels.js';
+import { createPatchPhoto, fillRect, getGrayColor } from './fixtures/pixels.js';
 import { createTattoo, renderPhoto } from './fixtures/tattooPhoto.js';
 
 const createInkedPhoto = (inkedRect) => createPatchPhoto({ skinL: 70, inkL: 30, inkedRect });
@@ -41,7 +41,7 @@ describe('analyzeInk', () => {
       inkL: 50,
       inkedRect: { x: 0.35, y: 0.3, w: 0.2, h: 0.15 },
     });
-    const withBackground = fillRect(photo, { x: 0, y: 0, w: 0.28, h: 0.28 }, getGreyColor(5));
+    const withBackground = fillRect(photo, { x: 0, y: 0, w: 0.28, h: 0.28 }, getGrayColor(5));
     assertNear(analyzeInk(withBackground).contrast, 20, 0.5);
   });
 

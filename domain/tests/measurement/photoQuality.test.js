@@ -84,7 +84,7 @@ test('says when the light is much darker than in the baseline', () => {
     baseline: goodPhoto,
   });
   assert.equal(problem.code, 'light_differs');
-  assert.match(problem.message, /much darker than your baseline/);
+  assert.match(problem.message, /much darker than your first photo/);
 });
 
 test('says when the light is much brighter than in the baseline', () => {
@@ -92,5 +92,5 @@ test('says when the light is much brighter than in the baseline', () => {
     photo: goodPhoto,
     baseline: renderPreview({}, { exposure: 0.35 }),
   });
-  assert.match(problem.message, /much brighter than your baseline/);
+  assert.match(problem.message, /much brighter than your first photo/);
 });

@@ -9,7 +9,7 @@ const tattoo = createTattoo({ style: 'line' });
 const baseline = renderPhoto(tattoo);
 const alignPhoto = (photo) => measurePhoto({ photo, baseline }).alignment;
 
-test('the baseline is aligned to the centre of its own ink box', () => {
+test('the baseline is aligned to the center of its own ink box', () => {
   const { centerX, centerY, ...pose } = measurePhoto({ photo: baseline, baseline: null }).alignment;
   assertNear(centerX, 0.5, 1e-9);
   assertNear(centerY, 0.4, 1e-9);

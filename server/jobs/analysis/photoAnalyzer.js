@@ -46,7 +46,7 @@ export function createPhotoAnalyzer({ threadCount = DEFAULT_THREAD_COUNT } = {})
     ]);
     if (decodedPhoto.status === 'rejected') return createDecodeFailure('This photo', photo.bytes);
     if (decodedBaseline.status === 'rejected') {
-      return createDecodeFailure('The baseline photo', baseline.bytes);
+      return createDecodeFailure('Your first photo', baseline.bytes);
     }
     return pool.run({ photo: decodedPhoto.value, baseline: decodedBaseline.value });
   }

@@ -89,7 +89,7 @@ describe('file formats', () => {
 
   const COLOR_VARIANTS = {
     'Display P3': (image) => image.withIccProfile('p3'),
-    greyscale: (image) => image.toColourspace('b-w'),
+    grayscale: (image) => image.toColourspace('b-w'),
   };
   for (const [name, transformImage] of Object.entries(COLOR_VARIANTS)) {
     test(`a ${name} copy is within 1 point of the plain file`, async () => {
@@ -132,6 +132,6 @@ describe('files that cannot be decoded', () => {
       photo: plainPhoto,
       baseline: { ...baseline, bytes: Buffer.alloc(0) },
     });
-    assert.match(result.failureMessage, /^The baseline photo is damaged/);
+    assert.match(result.failureMessage, /^Your first photo is damaged/);
   });
 });
