@@ -37,5 +37,6 @@ module.exports = defineConfig({
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 600_000 },
   ],
 });
