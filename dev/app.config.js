@@ -7,4 +7,6 @@ module.exports = {
   orientation: expo.orientation,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
+  // Expo Go's equivalent of the expo-localization plugin's option.
+  extra: { supportsRTL: false },
 };

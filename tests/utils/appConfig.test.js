@@ -60,6 +60,13 @@ describe('a build with only the API address', () => {
     ]);
   });
 
+  test('lays out left to right on Android, where mirrored boxes would measure the wrong skin', () => {
+    expect(native.android.strings.resources.string).toContainEqual({
+      $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+      _: 'false',
+    });
+  });
+
   test('has no iOS entitlement', () => {
     expect(native.ios.entitlements).toEqual({});
   });
