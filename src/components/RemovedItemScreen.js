@@ -11,13 +11,15 @@ import { StateMessage } from './StateMessage';
  */
 export function RemovedItemScreen({ itemName }) {
   const navigation = useNavigation();
+  // Every screen above the list shows the same tattoo.
+  const leaveScreen = itemName === 'tattoo' ? navigation.popToTop : navigation.goBack;
   return (
-    <Screen header={<StackHeader title="" />}>
+    <Screen header={<StackHeader title="" onBack={leaveScreen} />}>
       <StateMessage
         icon={SearchX}
         title={`This ${itemName} was removed`}
         message="It’s no longer in your account."
-        action={{ label: 'Go back', onPress: navigation.goBack }}
+        action={{ label: 'Go back', onPress: leaveScreen }}
       />
     </Screen>
   );

@@ -192,6 +192,20 @@ describe('photos out of order', () => {
   });
 });
 
+it('leads to the detail screen, not the Paywall, for a tattoo that was deleted elsewhere', async () => {
+  const { server, account, navigation, openScreen, tattooId } = await renderCapture();
+  await reachDetails();
+  await server.handleRequest({
+    method: 'DELETE',
+    path: `/tattoos/${tattooId}`,
+    token: account.token,
+  });
+  await pressControl('Save photo');
+  await screen.findByText('Only on this phone');
+  await openScreen('Capture', { tattooId });
+  expect(getRouteName(navigation)).toBe('TattooDetail');
+});
+
 describe('after a lapse', () => {
   const tattoos = [{ sessions: [{}] }, { sessions: [{}, { fadePct: 30, note: 'Kept' }] }];
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { describeResult } from '../../src/screens/Session/describeResult';
 import { listEntryKinds } from '../support/createTestDevice';
 import { chooseVisitDate, getRouteName, renderCapture } from '../support/renderCapture';
 import { fillFields, pressControl } from '../support/userActions';
@@ -22,6 +23,25 @@ describe('Session', () => {
     await renderSession(3);
     expect(screen.getByLabelText('45.5% faded')).toBeOnTheScreen();
     expect(screen.getByText('25.5 points lighter since Mar 3, 2025.')).toBeOnTheScreen();
+  });
+
+  it('says that ink darker than the baseline is darker, although its fade is 0', () => {
+    const baseline = { status: 'done', isBaseline: true, contrast: 40, fadePct: 0 };
+    const session = { status: 'done', contrast: 45, fadePct: 0 };
+    expect(describeResult(session, [baseline, session])).toBe(
+      '12.5 points darker since your first photo.',
+    );
+  });
+
+  it('returns to the list, not to the detail screen, when its tattoo was deleted elsewhere', async () => {
+    const { server, account, adapters, navigation, openScreen, tattooId, sessionIds } =
+      await renderCapture({ route: ({ tattooId }) => ['TattooDetail', { tattooId }] });
+    await openScreen('Session', { tattooId, sessionId: sessionIds[0] });
+    const path = `/tattoos/${tattooId}`;
+    await server.handleRequest({ method: 'DELETE', path, token: account.token });
+    await act(async () => adapters.connectivity.enterForeground());
+    await pressControl('Go back');
+    expect(getRouteName(navigation)).toBe('TattooList');
   });
 
   it('explains why a healing photo has no figure', async () => {

@@ -21,8 +21,11 @@ export function CaptureScreen({ navigation, route }) {
   const isLocked = !sessionId && tattoo?.canAddSession === false;
 
   useEffect(() => {
-    if (isLocked) navigation.replace('Paywall', { feature: 'tattoos' });
-  }, [isLocked, navigation]);
+    if (!isLocked) return;
+    // Tattoo Detail explains a tattoo that was refused or deleted elsewhere.
+    if (tattoo.failureMessage) navigation.popTo('TattooDetail', { tattooId: tattoo.id });
+    else navigation.replace('Paywall', { feature: 'tattoos' });
+  }, [isLocked, navigation, tattoo]);
   useEffect(
     () => () => {
       photoProcessing.clearFiles().catch(crashReports.captureError);

@@ -17,7 +17,7 @@ export function SessionDetails({ session }) {
     {
       icon: ListOrdered,
       title: 'Treatments',
-      description: !isBaseline && `${treatmentCount || 'None'} since the photo before`,
+      description: !isBaseline && `${treatmentCount || 'None'} since the last photo`,
     },
     { icon: NotebookPen, title: 'Clinic note', description: note },
     { icon: Zap, title: 'Laser settings', description: laserNote },

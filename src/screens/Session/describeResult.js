@@ -1,11 +1,16 @@
-import { findLatestMeasuredSession } from '../../../domain/progress';
+import { computeSignedFadePct, findLatestMeasuredSession } from '../../../domain/progress';
 import { formatDate } from '../../utils/dates';
 
-function describeChange(session, previousSession) {
+/** The figure that the screens show, unless that is clamped at 0. */
+const getUnclampedFadePct = (session, baseline) =>
+  session.fadePct > 0 ? session.fadePct : computeSignedFadePct(session, baseline);
+
+function describeChange(session, previousSession, baseline) {
   const since = previousSession.isBaseline
     ? 'your first photo'
     : formatDate(previousSession.visitDate);
-  const changePct = session.fadePct - previousSession.fadePct;
+  const changePct =
+    getUnclampedFadePct(session, baseline) - getUnclampedFadePct(previousSession, baseline);
   const points = Math.abs(changePct).toFixed(1);
   if (points === '0.0') return `No change since ${since}.`;
   return `${points} points ${changePct > 0 ? 'lighter' : 'darker'} since ${since}.`;
@@ -25,5 +30,5 @@ export function describeResult(session, sessions) {
   if (session.status === 'analyzing') return 'This usually takes a few seconds.';
   if (session.isBaseline) return 'Every later photo is measured against this one.';
   const previousSession = findLatestMeasuredSession(sessions.slice(0, sessions.indexOf(session)));
-  return previousSession && describeChange(session, previousSession);
+  return previousSession && describeChange(session, previousSession, sessions[0]);
 }
