@@ -14,14 +14,30 @@ import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
 /**
- * @typedef {ReturnType<typeof createDeviceAdapters> & {
- *   platformSignIn: ReturnType<import('./platformSignIn').createPlatformSignIn>}} Adapters
+ * @typedef {object} Adapters The app's access to the phone.
+ * @property {string} apiUrl
+ * @property {import('./billing').Billing} billing
+ * @property {ReturnType<typeof createConnectivity>} connectivity
+ * @property {ReturnType<typeof createCrashReports>} crashReports
+ * @property {typeof crypto} crypto
+ * @property {typeof DatePicker} DatePicker
+ * @property {() => number} getFontScale
+ * @property {import('axios').AxiosAdapter} [httpAdapter] Replaces the network in tests.
+ * @property {typeof AsyncStorage} keyValueStorage
+ * @property {() => Promise<void>} openSystemSettings
+ * @property {typeof photoFiles} photoFiles
+ * @property {typeof photoProcessing} photoProcessing
+ * @property {import('./platformSignIn').PlatformSignIn | null} platformSignIn
+ * @property {typeof printing} printing
+ * @property {typeof reminders} reminders
+ * @property {typeof sharing} sharing
+ * @property {typeof tokenStorage} tokenStorage
  */
 
 /**
  * Each entry point adds `platformSignIn`, because Google's module throws at import in Expo Go.
  * @param {string} apiUrl
- * @returns {object} The app's access to the phone.
+ * @returns {Omit<Adapters, 'platformSignIn'>}
  */
 export function createDeviceAdapters(apiUrl) {
   return {

@@ -4,7 +4,7 @@ import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { useAdapters } from '../hooks/useServices';
 import { useTheme } from '../theme';
-import { formatWeekdayDate, getToday } from '../utils/dates';
+import { formatWeekdayDate } from '../utils/dates';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Field, getControlStyle } from './Field';
@@ -13,27 +13,24 @@ import { PressableScale } from './PressableScale';
 /**
  * Opens the system date picker: a dialog on Android, a calendar below the field elsewhere.
  * Dates are `YYYY-MM-DD`.
- * @param {{label: string, value: string | null, onChange: (date: string) => void, minDate?: string,
- *   maxDate?: string, placeholder?: string, helperText?: string, errorMessage?: string}} props
+ * @param {{label: string, value: string, onChange: (date: string) => void, minDate?: string,
+ *   maxDate?: string, helperText?: string, errorMessage?: string}} props
  */
 export function DateField(props) {
   const { label, value, onChange, minDate, maxDate, helperText, errorMessage } = props;
   const { DatePicker } = useAdapters();
   const { colors, scheme } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const valueText = value ? formatWeekdayDate(value) : props.placeholder;
+  const valueText = formatWeekdayDate(value);
 
   function togglePicker() {
     Keyboard.dismiss();
-    // The inline calendar reports no change for a tap on the day that it opens on.
-    if (!isOpen && !value && Platform.OS !== 'android') onChange(getToday());
     setIsOpen(!isOpen);
   }
 
   const picker = (
     <DatePicker
-      {...{ label, minDate, maxDate, scheme, onChange }}
-      value={value ?? getToday()}
+      {...{ label, value, minDate, maxDate, scheme, onChange }}
       accentColor={colors.accentText}
       onClose={() => setIsOpen(false)}
     />
@@ -47,9 +44,7 @@ export function DateField(props) {
         style={getControlStyle(colors, { hasError: Boolean(errorMessage), isFocused: isOpen })}
       >
         <Calendar size={18} color={isOpen ? colors.accentText : colors.textSecondary} />
-        <AppText color={value ? 'text' : 'textSecondary'} style={styles.value}>
-          {valueText}
-        </AppText>
+        <AppText style={styles.value}>{valueText}</AppText>
       </PressableScale>
       {isOpen && (Platform.OS === 'android' ? picker : <Card style={styles.card}>{picker}</Card>)}
     </Field>
