@@ -1,7 +1,8 @@
+import { createDevAdapters } from '../../dev/createDevAdapters';
 import { photoFiles } from '../../src/adapters/photoFiles';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => true }));
 jest.mock('expo-constants', () => ({ expoConfig: { hostUri: '192.168.1.20:8081' } }));
+jest.mock('expo-notifications', () => ({ setNotificationHandler() {} }));
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure() {} }));
@@ -10,18 +11,12 @@ jest.mock('@react-native-google-signin/google-signin', () => {
   throw new Error('Expo Go has no RNGoogleSignin module');
 });
 
-function loadDevAdapters() {
-  // At import, expo-notifications warns that Expo Go has no push notifications.
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
-  return require('../../dev/createDevAdapters').createDevAdapters();
-}
-
 describe('in Expo Go', () => {
   it('uses the API on the computer that serves the bundle', () => {
-    expect(loadDevAdapters().apiUrl).toBe('http://192.168.1.20:4000');
+    expect(createDevAdapters().apiUrl).toBe('http://192.168.1.20:4000');
   });
 
   it('keeps the phone’s own photo storage', () => {
-    expect(loadDevAdapters().photoFiles).toBe(photoFiles);
+    expect(createDevAdapters().photoFiles).toBe(photoFiles);
   });
 });
