@@ -8,6 +8,15 @@ import { StartupError } from './StartupError.js';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 const CONNECTION_TIMEOUT_MS = 5000;
 
+function createConnectionError(cause, { host, port }) {
+  // A `DatabaseError` comes from a running server, such as for a wrong password or database name.
+  const remedy = cause instanceof pg.DatabaseError ? 'Correct' : 'Start it, or set';
+  return new StartupError(
+    `Cannot connect to PostgreSQL at ${host}:${port} (${cause.message || cause.code}). ${remedy} DATABASE_URL in the environment or server/.env.`,
+    { cause },
+  );
+}
+
 /**
  * Runs `callback` on a dedicated connection.
  * @template Result
@@ -24,10 +33,7 @@ export async function runWithClient(databaseUrl, callback) {
   try {
     await client.connect();
   } catch (error) {
-    throw new StartupError(
-      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}). Start it, or set DATABASE_URL in server/.env.`,
-      { cause: error },
-    );
+    throw createConnectionError(error, client);
   }
   try {
     return await callback(client);
@@ -40,6 +46,7 @@ export async function runWithClient(databaseUrl, callback) {
  * Applies pending migrations. Instances that start together wait on an advisory lock.
  * @param {{databaseUrl: string, logger: import('pino').Logger}} config
  * @returns {Promise<void>}
+ * @throws {StartupError}
  */
 export async function migrateDatabase({ databaseUrl, logger }) {
   await runWithClient(databaseUrl, (dbClient) =>
@@ -51,6 +58,11 @@ export async function migrateDatabase({ databaseUrl, logger }) {
       singleTransaction: true,
       advisoryLockMode: 'wait',
       log: (message) => logger.debug(message),
+    }).catch((cause) => {
+      throw new StartupError(
+        `Cannot migrate the database (${cause.message.split('\n')[0]}). The user in DATABASE_URL must be able to create schemas and tables.`,
+        { cause },
+      );
     }),
   );
 }

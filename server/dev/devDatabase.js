@@ -2,6 +2,7 @@ import pg from 'pg';
 
 import { runWithClient } from '../config/databaseSetup.js';
 import { readEnvironment } from '../config/loadConfig.js';
+import { StartupError } from '../config/StartupError.js';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/fadeline';
 const UNDEFINED_DATABASE_CODE = '3D000';
@@ -44,7 +45,11 @@ export async function createDatabaseIfMissing(databaseUrl) {
       databaseUrl,
       (name) => `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`,
     ).catch((error) => {
-      if (!DUPLICATE_DATABASE_CODES.includes(error.code)) throw error;
+      if (DUPLICATE_DATABASE_CODES.includes(error.code)) return;
+      throw new StartupError(
+        `Cannot create the database (${error.message}). Create it, or give the user in DATABASE_URL the CREATEDB attribute.`,
+        { cause: error },
+      );
     });
   }
 }

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 
+import { replaceDatabaseName } from '../../dev/devDatabase.js';
 import { SERVER_DIRECTORY, spawnServer } from '../support/childProcess.js';
 import { assertRefusal, FUTURE_TIME, registerClient, submitReceipt } from '../support/client.js';
 import { createFakeAnalyzer } from '../support/fakeAnalyzer.js';
@@ -50,6 +51,19 @@ describe('start-up failures', () => {
       await assertStartupFailure(entry, environment, /^Cannot connect to PostgreSQL at 127.0.0.1:/);
     });
   }
+
+  it('asks to correct a DATABASE_URL that PostgreSQL refuses', async () => {
+    const environment = { DATABASE_URL: replaceDatabaseName(database.databaseUrl, 'missing_name') };
+
+    await assertStartupFailure('index.js', environment, /missing_name.*Correct DATABASE_URL/);
+  });
+
+  it('explains a failed migration in one line', async () => {
+    const url = new URL(database.databaseUrl);
+    url.searchParams.set('options', '-c default_transaction_read_only=on');
+
+    await assertStartupFailure('index.js', { DATABASE_URL: url.href }, /^Cannot migrate/);
+  });
 
   it('requires DATABASE_URL in production', async () => {
     await assertStartupFailure('index.js', { DATABASE_URL: '' }, /^Set DATABASE_URL/);
