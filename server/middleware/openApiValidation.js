@@ -13,7 +13,8 @@ const MAX_JSON_BYTES = 100 * 1024;
  */
 export function createOpenApiValidation({ validateResponses }) {
   return [
-    express.json({ limit: MAX_JSON_BYTES }),
+    // HTTP clients send `null` for a POST without a body. The schemas decide where that is valid.
+    express.json({ limit: MAX_JSON_BYTES, strict: false }),
     ...OpenApiValidator.middleware({
       apiSpec: SPEC_PATH,
       validateRequests: { coerceTypes: false },

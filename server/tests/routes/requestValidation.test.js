@@ -44,6 +44,18 @@ describe('request validation', () => {
     await assertRefusal(client.post('/auth/login').type('json'), 400, 'invalid_request');
   });
 
+  it('accepts null for a route that takes no body', async () => {
+    await client.post('/me/accept-disclaimer').type('json').send('null').expect(200);
+  });
+
+  for (const body of ['null', '0', 'false', '""', '"text"']) {
+    it(`refuses ${body} for a route that takes an object`, async () => {
+      const request = client.post('/auth/login').type('json').send(body);
+
+      await assertRefusal(request, 400, 'invalid_request');
+    });
+  }
+
   it('refuses a JSON body over 100 KB', async () => {
     const request = client.post('/tattoos', createTattooFields({ name: 'a'.repeat(110_000) }));
 
