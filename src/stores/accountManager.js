@@ -26,7 +26,7 @@ async function removeSyncedPhotos({ replica, storage }) {
     const state = replica.getState(tattooId);
     const unsentKeys = state.operations.map(({ capture }) => capture?.photoKey);
     const syncedKeys = listPhotoKeys(tattooId, state).filter((key) => !unsentKeys.includes(key));
-    await Promise.all(syncedKeys.map(storage.removePhoto));
+    await Promise.allSettled(syncedKeys.map(storage.removePhoto));
   }
 }
 
