@@ -15,6 +15,8 @@ import { decodePhoto } from './decodePhoto.js';
  */
 
 const DEFAULT_THREAD_COUNT = Math.min(2, availableParallelism());
+/** Requests get a busy core before analyses do. Only Linux applies a nice value to one thread. */
+const NICE_INCREMENT = process.platform === 'linux' ? 5 : 0;
 const HEIC_BRAND_PATTERN = /^ftyp(hei[cxms]|hev[cxms]|m[is]f1)$/;
 
 function createDecodeFailure(subject, bytes) {
@@ -37,6 +39,7 @@ export function createPhotoAnalyzer({ threadCount = DEFAULT_THREAD_COUNT } = {})
     filename: new URL('./measurementWorker.js', import.meta.url).href,
     minThreads: threadCount,
     maxThreads: threadCount,
+    niceIncrement: NICE_INCREMENT,
   });
 
   async function analyzePhoto({ photo, baseline }) {
