@@ -10,6 +10,7 @@ import { getSessionResultLabel, getSessionTitle } from './sessionLabels';
  *   `previousText` is set for a field that a correction changed.
  * @typedef {object} TimelineEntry
  * @property {import('../stores/tattooView').LedgerEntryView} entry
+ * @property {string} recordedAt From the payload, because no hash covers `entry.createdAt`.
  * @property {string} kindLabel
  * @property {string} title The session that the entry is about.
  * @property {string} description
@@ -121,6 +122,7 @@ export function buildLedgerTimeline(entries, sessions) {
     const session = sessionsById.get(payload?.sessionId);
     return {
       entry,
+      recordedAt: payload?.createdAt ?? entry.createdAt,
       kindLabel: KIND_LABELS[entry.kind] ?? 'Unknown',
       title: getTitle(link, session, sessions),
       description: state

@@ -23,3 +23,12 @@ export function formatFadePct(fadePct) {
 export function formatRange({ min, max }) {
   return `${min}–${max}`;
 }
+
+/**
+ * @param {string} name
+ * @returns {string} In quotes and a bidirectional isolate, so that a right-to-left name keeps its
+ *   order inside an English sentence.
+ */
+export function quoteName(name) {
+  return `“\u2068${name}\u2069”`;
+}

@@ -22,7 +22,7 @@ it('lists an entry with its kind, result and short hash', async () => {
 
   const shortHash = server.rows.entries[1].hash.slice(0, 8);
   expect(getEntry(2)).toHaveTextContent(
-    new RegExp(`^Entry 2 · New session.*Session 1Taken Mar 3, 202540\\.0% faded${shortHash}$`),
+    new RegExp(`^Entry 2 · New sessionSession 1Recorded .*40\\.0% faded${shortHash}$`),
   );
 });
 

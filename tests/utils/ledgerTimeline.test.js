@@ -69,6 +69,11 @@ it('titles each entry by its session, beside its kind', () => {
   ]);
 });
 
+it('dates an entry by its hashed payload, not by the server’s column', () => {
+  const entry = { ...ENTRIES[0], createdAt: '2020-01-01T00:00:00Z' };
+  expect(buildLedgerTimeline([entry], [BASELINE])[0].recordedAt).toBe('2026-03-02T10:00:00Z');
+});
+
 it('marks an unsent entry', () => {
   expect(listStatuses([...ENTRIES, { ...CORRECTION, isUnsent: true }])[0]).toBe(
     'Waiting to upload',

@@ -11,6 +11,7 @@ import { TitleBlock } from '../../components/TitleBlock';
 import { useActions } from '../../hooks/useActions';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { spacing } from '../../theme';
+import { quoteName } from '../../utils/text';
 
 /**
  * Replaces the healing card while there is no photo to count from.
@@ -41,7 +42,7 @@ export function TrackerPlaceholder({ loadStatus, tattoo }) {
 
   const { description, label, route } = tattoo
     ? {
-        description: `Take a first photo of “${tattoo.name}” to see what’s typical each day.`,
+        description: `Take a first photo of ${quoteName(tattoo.name)} to see what’s typical each day.`,
         label: 'Take first photo',
         route: ['Capture', { tattooId: tattoo.id }],
       }

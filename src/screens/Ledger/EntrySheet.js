@@ -44,7 +44,7 @@ function FieldList({ fields }) {
  *   onClose: () => void}} props
  */
 export function EntrySheet({ item, brokenReason, onClose }) {
-  const { entry, kindLabel, title, description, status, fields } = item;
+  const { entry, recordedAt, kindLabel, title, description, status, fields } = item;
   const hashFields = [
     { label: 'This entry', text: entry.hash, isHash: true },
     { label: 'The entry before it', text: entry.prevHash, isHash: true },
@@ -57,7 +57,7 @@ export function EntrySheet({ item, brokenReason, onClose }) {
         </AppText>
         <AppText variant="h4">{title}</AppText>
         <AppText variant="small" color="textSecondary">
-          {`${description}\nRecorded ${formatDateTime(entry.createdAt)}`}
+          {`${description}\nRecorded ${formatDateTime(recordedAt)}`}
         </AppText>
         {!brokenReason && <Chip {...status} style={styles.chip} />}
       </View>

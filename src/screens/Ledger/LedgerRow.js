@@ -22,10 +22,10 @@ const BROKEN_STATUS = { label: 'Broken here', tone: 'error' };
  */
 export function LedgerRow({ item, isBroken, isFirst, isLast, onPress }) {
   const styles = useStyles(createStyles);
-  const { entry, kindLabel, title, description, isCurrent } = item;
+  const { entry, recordedAt, kindLabel, title, isCurrent } = item;
   const status = isBroken ? BROKEN_STATUS : item.status;
   const intactTone = isCurrent ? 'accent' : 'neutral';
-  const recordedDate = formatDate(entry.createdAt);
+  const recordedDate = formatDate(recordedAt);
   return (
     <TimelineItem
       icon={isBroken ? Unlink : (KIND_ICONS[entry.kind] ?? Unlink)}
@@ -33,23 +33,18 @@ export function LedgerRow({ item, isBroken, isFirst, isLast, onPress }) {
       {...{ isFirst, isLast }}
     >
       <Card
-        aria-label={`Entry ${entry.seq}, ${recordedDate}. ${kindLabel}. ${title}. ${description}. ${status.label}`}
+        aria-label={`Entry ${entry.seq}, ${recordedDate}. ${kindLabel}. ${title}. ${status.label}`}
         onPress={onPress}
         style={[styles.card, !isCurrent && styles.pastCard, isBroken && styles.brokenCard]}
       >
-        <View style={styles.row}>
-          <AppText
-            variant="label"
-            color="textSecondary"
-          >{`Entry ${entry.seq} · ${kindLabel}`}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {recordedDate}
-          </AppText>
-        </View>
+        <AppText
+          variant="label"
+          color="textSecondary"
+        >{`Entry ${entry.seq} · ${kindLabel}`}</AppText>
         <View>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="small" color="textSecondary">
-            {description}
+            {`Recorded ${recordedDate}`}
           </AppText>
         </View>
         <View style={styles.row}>

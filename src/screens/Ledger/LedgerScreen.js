@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import Link from 'lucide-react-native/icons/link';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useMemo, useRef, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -59,13 +59,12 @@ function LedgerTimeline({ tattoo }) {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
     if (nextVerdict.status === 'intact') playSuccess();
     else playError();
-    AccessibilityInfo.announceForAccessibility(describeVerdict(nextVerdict, unsentCount).title);
   });
 
   const listHeader = (
     <View style={styles.listHeader}>
       {verdict && (
-        <Banner {...describeVerdict(verdict, unsentCount)}>
+        <Banner isAnnounced {...describeVerdict(verdict, unsentCount)}>
           {brokenIndex >= 0 && (
             <Button
               variant="secondary"

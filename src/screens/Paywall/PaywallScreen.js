@@ -84,7 +84,7 @@ function CheckoutFooter() {
   });
   return (
     <>
-      {notice && <Banner {...notice} />}
+      {notice && <Banner isAnnounced {...notice} />}
       <View style={styles.buttons}>
         <Button
           label={priceText ? `Subscribe for ${priceText}` : 'Subscribe'}

@@ -29,9 +29,9 @@ export function CostSection({ tattoo }) {
           />
           {estimate && (
             <Figure
-              label="Likely cost to finish"
+              label="Cost to finish"
               value={formatMoney(estimate.total)}
-              explanation={`${formatCount(tattoo.forecast.remaining, 'session')} at ${formatMoney(estimate.perTreatment)}`}
+              explanation={`Likely ${formatCount(tattoo.forecast.remaining, 'session')} at ${formatMoney(estimate.perTreatment)}`}
             />
           )}
         </TileGrid>

@@ -9,6 +9,7 @@ import { useActions } from '../../hooks/useActions';
 import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { isNameConfirmed } from '../../utils/nameConfirmation';
 import { describeUnsentPhotos } from '../../utils/sessionLabels';
+import { quoteName } from '../../utils/text';
 
 function getUnsentPhotoWarning({ sessions, rejectedSessions }) {
   const unsentCount = [...sessions, ...rejectedSessions].filter(
@@ -34,7 +35,7 @@ export function DeleteTattooDialog({ tattoo, onClose }) {
     <Dialog
       icon={Trash}
       tone="error"
-      title={`Delete “${tattoo.name}”?`}
+      title={`Delete ${quoteName(tattoo.name)}?`}
       message="Its photos, sessions and ledger go with it. This can’t be undone."
       actions={[deleteAction]}
       onClose={onClose}
