@@ -44,6 +44,7 @@ function MeasurementProblem({ tattoo, session }) {
 }
 
 function UploadProblem({ tattoo, session, onResolved }) {
+  const navigation = useNavigation();
   const { retryUpload, discardUpload } = useActions();
   const [isConfirming, setIsConfirming] = useState(false);
   const target = { tattooId: tattoo.id, sessionId: session.id };
@@ -64,6 +65,12 @@ function UploadProblem({ tattoo, session, onResolved }) {
     >
       <View style={styles.actions}>
         <ActionButton label="Try again" isLoading={retry.isRunning} onPress={retry.runTask} />
+        {tattoo.rejectedSessions.includes(session) && (
+          <ActionButton
+            label="Change details"
+            onPress={() => navigation.navigate('SessionEdit', target)}
+          />
+        )}
         <ActionButton label="Discard" onPress={() => setIsConfirming(true)} />
       </View>
       {isConfirming && (

@@ -1,8 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { describeResult } from '../../src/screens/Session/describeResult';
-import { listEntryKinds } from '../support/createTestDevice';
-import { chooseVisitDate, getRouteName, renderCapture } from '../support/renderCapture';
+import {
+  createErrorResponse,
+  interceptRequests,
+  listEntryKinds,
+} from '../support/createTestDevice';
+import {
+  chooseVisitDate,
+  getRouteName,
+  reachDetails,
+  renderCapture,
+} from '../support/renderCapture';
 import { fillFields, pressControl } from '../support/userActions';
 
 const SESSIONS = [
@@ -147,6 +156,22 @@ describe('SessionEdit', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(
       'The visit date can’t be before your first photo.',
     );
+  });
+
+  it('changes the date of a refused capture, which then uploads without a correction', async () => {
+    const { server } = await renderCapture();
+    await reachDetails();
+    interceptRequests(server, /^POST .*\/sessions$/, () =>
+      createErrorResponse(400, 'invalid_field', 'The visit date can’t be in the future.'),
+    );
+    await pressControl('Save photo');
+    await pressControl('Change details');
+    server.setInterceptor(null);
+    await chooseVisitDate('2025-03-04');
+    await pressControl('Save changes');
+    await pressControl('Try again');
+    await waitFor(() => expect(listEntryKinds(server)).toEqual(['baseline', 'session']));
+    expect(server.rows.sessions[1].visitDate).toBe('2025-03-04');
   });
 
   it('asks before leaving with unsaved changes', async () => {

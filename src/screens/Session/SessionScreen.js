@@ -63,7 +63,7 @@ export function SessionScreen({ navigation, route }) {
     navigation.goBack();
   }
 
-  const editButton = isRecorded && (
+  const editButton = (
     <IconButton
       icon={Pencil}
       label="Edit details"

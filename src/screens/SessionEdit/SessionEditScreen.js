@@ -21,8 +21,11 @@ import { pickChangedFields } from '../../utils/pickChangedFields';
 export function SessionEditScreen({ route }) {
   const { tattooId, sessionId } = route.params;
   const tattoo = useTattoo(tattooId);
-  const session = tattoo?.sessions.find(({ id }) => id === sessionId);
-  if (!session) return <RemovedItemScreen itemName={tattoo ? 'session' : 'tattoo'} />;
+  if (!tattoo) return <RemovedItemScreen itemName="tattoo" />;
+  const session = [...tattoo.sessions, ...tattoo.rejectedSessions].find(
+    ({ id }) => id === sessionId,
+  );
+  if (!session) return <RemovedItemScreen itemName="session" />;
   return <SessionEditForm tattoo={tattoo} initialSession={session} />;
 }
 
@@ -60,7 +63,9 @@ function SessionEditForm({ tattoo, initialSession }) {
     <Screen header={<StackHeader title="Edit details" />} footer={footer} scrollRef={scrollRef}>
       <SessionDetailsFields detailsForm={detailsForm} />
       <AppText variant="small" color="textSecondary">
-        Changes are added to the ledger as a correction. The earlier version stays on record.
+        {tattoo.sessions.includes(initialSession)
+          ? 'Changes are added to the ledger as a correction. The earlier version stays on record.'
+          : 'This photo isn’t uploaded yet. After saving, choose Try again.'}
       </AppText>
       <DiscardGuard isActive={form.formState.isDirty} isSavedRef={isSavedRef} />
     </Screen>
