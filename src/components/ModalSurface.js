@@ -16,47 +16,52 @@ export function ModalSurface({ placement, onClose, children }) {
   const isMotionReduced = useReducedMotion();
   const isAtBottom = placement === 'bottom';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable
-          aria-hidden
-          focusable={false}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View style={styles.spacer} />
-        <View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.panel,
-            isAtBottom ? styles.sheet : [styles.dialog, { marginBottom: spacing.xl + bottom }],
-            { marginTop: spacing.xl + top },
-          ]}
-        >
-          <FormScrollView
-            bounces={false}
-            contentContainerStyle={[
-              styles.content,
-              isAtBottom && { paddingBottom: spacing.xl + bottom },
+    <View style={styles.host}>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        animationType={isMotionReduced ? 'none' : 'fade'}
+        onRequestClose={onClose}
+      >
+        <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+          <Pressable
+            aria-hidden
+            focusable={false}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={styles.spacer} />
+          <View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.panel,
+              isAtBottom ? styles.sheet : [styles.dialog, { marginBottom: spacing.xl + bottom }],
+              { marginTop: spacing.xl + top },
             ]}
           >
-            {children}
-          </FormScrollView>
-        </View>
-        {!isAtBottom && <View style={styles.spacer} />}
-      </KeyboardAvoidingView>
-    </Modal>
+            <FormScrollView
+              bounces={false}
+              contentContainerStyle={[
+                styles.content,
+                isAtBottom && { paddingBottom: spacing.xl + bottom },
+              ]}
+            >
+              {children}
+            </FormScrollView>
+          </View>
+          {!isAtBottom && <View style={styles.spacer} />}
+        </KeyboardAvoidingView>
+      </Modal>
+    </View>
   );
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
+    // iOS presents one Modal at a time. The screen-sized native view of a second one, which is never
+    // presented, would take every touch unless it is clipped.
+    host: { position: 'absolute', width: 0, height: 0, overflow: 'hidden' },
     backdrop: { flex: 1, backgroundColor: colors.modalBackdrop },
     spacer: { flexGrow: 1, pointerEvents: 'none' },
     panel: { flexShrink: 1, overflow: 'hidden', borderColor: colors.cardBorder, borderWidth: 1 },
