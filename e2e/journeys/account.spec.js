@@ -3,7 +3,14 @@ import { expect, test } from '@playwright/test';
 import { DEMO_PASSWORD } from '../../server/dev/demo/demoAccounts.js';
 import { seedTattoo } from '../../server/dev/demo/demoApi.js';
 import { fillField, getButton, openSettings } from '../support/account.js';
-import { createAccount, createEmail, openApp, queryDatabase, signIn } from '../support/app.js';
+import {
+  createAccount,
+  createEmail,
+  enterForeground,
+  openApp,
+  queryDatabase,
+  signIn,
+} from '../support/app.js';
 
 test('a recovery code typed in lower case resets a forgotten password', async ({ page }) => {
   const account = await createAccount();
@@ -49,10 +56,8 @@ test('a purchase makes the user a subscriber, until it lapses in the store', asy
   await getButton(page, 'Subscribe').click();
   await expect(page.getByText('Subscribed until')).toBeVisible();
 
-  await page.evaluate(() => {
-    globalThis.fakeBilling.lapseSubscription();
-    document.dispatchEvent(new Event('visibilitychange'));
-  });
+  await page.evaluate(() => globalThis.fakeBilling.lapseSubscription());
+  await enterForeground(page);
   await expect(page.getByText('Pro ended')).toBeVisible();
 });
 

@@ -38,7 +38,7 @@ test('a new user signs up, photographs a tattoo twice and reads the fade and the
   await expect(page.getByLabel(/^Sessions remaining: [56]$/)).toBeVisible();
 });
 
-test('a photo taken offline survives a restart and is measured after reconnecting', async ({
+test('acceptance check 9: an offline photo survives a restart and is measured after reconnecting', async ({
   page,
 }) => {
   const { design, skinType } = CAMERA_PHOTO;

@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
 
-import { signIn, SUBSCRIBER } from '../support/app.js';
+import { fillField, getButton } from '../support/account.js';
+import { queryDatabase, signIn, SUBSCRIBER } from '../support/app.js';
 import {
   openComparison,
   openLedger,
@@ -9,7 +10,7 @@ import {
   downloadSharedFile,
   tamperWithEntry,
 } from '../support/record.js';
-import { signInWithTattoo } from '../support/tattoos.js';
+import { openTattoo, signInWithTattoo } from '../support/tattoos.js';
 
 test('acceptance check 7: Verify shows "Broken at entry 2" after its row is changed', async ({
   page,
@@ -24,6 +25,30 @@ test('acceptance check 7: Verify shows "Broken at entry 2" after its row is chan
 
   await expect(page.getByText('Broken at entry 2')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Entry 2,.*Broken here$/ })).toBeVisible();
+});
+
+test('acceptance check 8: editing a note appends a correction to an intact chain', async ({
+  page,
+}) => {
+  const { tattoo } = await signInWithTattoo(page, { fadePcts: [0, 40] });
+  const listEntries = () =>
+    queryDatabase('SELECT kind, hash FROM ledger_entries WHERE tattoo_id = $1 ORDER BY seq', [
+      tattoo.id,
+    ]);
+  const earlierEntries = await listEntries();
+
+  await openTattoo(page, 'Peonies');
+  await getButton(page, /^Session 1,/).click();
+  await getButton(page, 'Edit details').click();
+  await fillField(page, 'Clinic note', 'Healed well');
+  await getButton(page, 'Save changes').click();
+  await expect.poll(listEntries).toMatchObject([...earlierEntries, { kind: 'correction' }]);
+
+  await getButton(page, /^Back$/).click();
+  await getButton(page, /^Ledger/).click();
+  await expect(getButton(page, /^Entry 3,.*Correction/)).toBeVisible();
+  await pressVerify(page);
+  await expect(page.getByText('Intact', { exact: true })).toBeVisible();
 });
 
 test('acceptance check 10: Export shares one image that holds both photos', async ({ page }) => {

@@ -18,6 +18,17 @@ test('changing the goal to a cover-up lowers the sessions remaining', async ({ p
   await expect(page.getByLabel('Sessions remaining: 2')).toBeVisible();
 });
 
+test('a goal changed offline changes the sessions remaining at once', async ({ page }) => {
+  await signInWithTattoo(page, { fadePcts: [0, 38] });
+  await openTattoo(page, 'Peonies');
+  await page.context().setOffline(true);
+
+  await getButton(page, 'Edit tattoo').click();
+  await chooseOption(page, 'Fade for a cover-up');
+  await getButton(page, 'Save changes').click();
+  await expect(page.getByLabel('Sessions remaining: 2')).toBeVisible();
+});
+
 test('the scroll position survives the arrival of a measurement', async ({ page }) => {
   await signInWithTattoo(page, { fadePcts: [0, 20] });
   await openTattoo(page, 'Peonies');

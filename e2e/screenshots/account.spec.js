@@ -17,7 +17,7 @@ import {
   signIn,
   submitSignIn,
 } from '../support/app.js';
-import { captureScreen, captureState } from '../support/captureScreen.js';
+import { captureMessage, captureScreen, captureState } from '../support/captureScreen.js';
 import { capturePhoto } from '../support/captureSteps.js';
 import { openTattoo, signInWithTattoo } from '../support/tattoos.js';
 import { CAMERA_PHOTO } from '../support/writeCameraFile.js';
@@ -66,6 +66,9 @@ test('settings of a subscriber, and deletion', async ({ page }) => {
   await grantSubscription(account);
   await openAccountSettings(page, account);
   await captureState(page, 'settings-subscribed', 'Subscribed until');
+  await getButton(page, 'See what Pro includes').click();
+  await captureState(page, 'paywall-subscribed', 'Everything is unlocked');
+  await getButton(page, 'Done').click();
 
   const confirmDeletion = async () => {
     await page.getByRole('checkbox').click();
@@ -75,8 +78,10 @@ test('settings of a subscriber, and deletion', async ({ page }) => {
   await captureState(page, 'settings-delete', 'Delete all your data?');
   await page.route('**/me', (route) => route.abort());
   await confirmDeletion();
-  await captureState(page, 'settings-delete-failed', 'Nothing was deleted');
+  await captureMessage(page, 'settings-delete-failed', 'Nothing was deleted');
 
+  await getButton(page, 'Download my data').click();
+  await captureMessage(page, 'settings-download-failed', 'Couldn’t download your data');
   await page.unroute('**/me');
   await getButton(page, 'Delete my data').click();
   await confirmDeletion();
@@ -116,7 +121,7 @@ test('password and recovery code', async ({ page }) => {
 test('paywall', async ({ page, context }) => {
   await openAccountSettings(page, await createAccount());
   await getButton(page, 'See what Pro adds').click();
-  await captureState(page, 'paywall', 'Likely finish');
+  await captureState(page, 'paywall', 'Estimated finish');
 
   await getButton(page, 'Restore purchases').click();
   await captureState(page, 'paywall-nothing-to-restore', 'no active subscription');
@@ -137,6 +142,12 @@ test('paywall', async ({ page, context }) => {
   await captureState(page, 'paywall-offline', 'Connect to subscribe');
 });
 
+test('paywall at the free limit', async ({ page }) => {
+  await signIn(page, { email: 'free@example.com' });
+  await getButton(page, 'Add tattoo').click();
+  await captureState(page, 'paywall-tattoos', 'Track every tattoo');
+});
+
 test('rendering error', async ({ page }) => {
   await openAccountSettings(page, await createAccount());
   await page.evaluate(() => {
@@ -152,8 +163,7 @@ test('signing out with an unsent photo', async ({ page }) => {
     route.request().method() === 'POST' ? route.abort() : route.continue(),
   );
   await openTattoo(page, 'Peonies');
-  await getButton(page, 'Get my code').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'recovery-code-offer');
+  await captureMessage(page, 'recovery-code-offer', 'Keep a way back in');
 
   await getButton(page, 'New session').click();
   await capturePhoto(page, await renderTattooPhoto(CAMERA_PHOTO));

@@ -4,7 +4,7 @@ import { expect, test } from '@playwright/test';
 
 import { getButton } from '../support/account.js';
 import { signIn, SUBSCRIBER } from '../support/app.js';
-import { captureScreen, captureState } from '../support/captureScreen.js';
+import { captureMessage, captureScreen, captureState } from '../support/captureScreen.js';
 import {
   openComparison,
   openLedger,
@@ -90,10 +90,10 @@ test('aftercare', async ({ page }) => {
   await captureState(page, 'aftercare', 'Typical now');
 
   await chooseOption(page, LONG_NAME);
-  await captureState(page, 'aftercare-healed', 'Usually healed');
+  await captureScreen(page, 'aftercare-healed', page.getByRole('radio', { name: LONG_NAME }));
 
   await chooseOption(page, 'Forearm peonies');
-  await captureState(page, 'aftercare-reminders-off', 'Reminders are off');
+  await captureMessage(page, 'aftercare-reminders-off', 'Reminders are off');
 
   await getButton(page, /^Next visit in/).click();
   await captureState(page, 'next-visit', 'Appointment date');

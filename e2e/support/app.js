@@ -38,6 +38,9 @@ export async function signIn(page, credentials) {
   await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
 }
 
+export const enterForeground = (page) =>
+  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
 /** Resolves to the rows of one statement on the server's database. */
 export async function queryDatabase(text, values) {
   const runQuery = (client) => client.query(text, values);

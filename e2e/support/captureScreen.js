@@ -88,12 +88,14 @@ async function writeContactSheet(screenshots, filePath) {
 /**
  * Writes screenshots/<name>/ with each variant, and the contact sheet screenshots/<name>.png.
  * A screen that scrolls is also taken at full length, which replaces the first tile of the sheet.
+ * The locator `target`, if given, is scrolled into view in each variant.
  */
-export async function captureScreen(page, name) {
+export async function captureScreen(page, name, target) {
   const directory = path.join(OUTPUT_DIRECTORY, name);
   await fs.mkdir(directory, { recursive: true });
   const takeScreenshot = async (variant) => {
     await applyVariant(page, variant);
+    await target?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     const bytes = await page.screenshot({ path: path.join(directory, `${variant.name}.png`) });
     return { bytes, viewport: variant.viewport };
   };
@@ -113,8 +115,16 @@ export async function captureScreen(page, name) {
   await writeContactSheet(screenshots, `${directory}.png`);
 }
 
+const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).first();
+
 /** Captures the screen once `text` is visible on it. */
 export async function captureState(page, name, text) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await expect(getVisibleText(page, text)).toBeVisible();
   await captureScreen(page, name);
+}
+
+/** Captures the screen scrolled to `text`, for a message that starts below the fold. */
+export async function captureMessage(page, name, text) {
+  await expect(getVisibleText(page, text)).toBeVisible();
+  await captureScreen(page, name, getVisibleText(page, text));
 }

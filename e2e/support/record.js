@@ -7,7 +7,7 @@ import { openTattoo } from './tattoos.js';
 export async function openComparison(page, tattooName) {
   await openTattoo(page, tattooName);
   await getButton(page, /^Before and after/).click();
-  await expect(page.getByRole('heading', { name: 'Before/After' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Before and after' })).toBeVisible();
 }
 
 export async function openLedger(page, tattooName) {

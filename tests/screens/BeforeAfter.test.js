@@ -6,8 +6,10 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { captureRef } from 'react-native-view-shot';
 
+import { createClient } from '../../src/stores/createClient';
+import { createTestAdapters } from '../support/createTestAdapters';
 import { createErrorResponse } from '../support/createTestDevice';
-import { renderApp } from '../support/renderApp';
+import { openScreen, renderApp } from '../support/renderApp';
 import { pressControl } from '../support/userActions';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => '/tmp/shot.jpg') }));
@@ -71,6 +73,22 @@ describe('choosing a session', () => {
     expect(screen.getByText('After 8 weeks')).toBeOnTheScreen();
   });
 
+  it('falls back to the latest session when another device removes the chosen one', async () => {
+    const { server, account, adapters } = await openComparison({ sessionIndex: 1 });
+    const [{ id: tattooId, sessions }] = account.tattoos;
+    const otherClient = createClient(createTestAdapters({ server }));
+    await otherClient.start();
+    await otherClient.actions.signIn(account);
+    await otherClient.actions.refresh();
+    await otherClient.actions.removeSession({ tattooId, sessionId: sessions[1].id });
+    await waitFor(() => expect(server.rows.entries).toHaveLength(4));
+    await otherClient.stop();
+
+    await act(async () => adapters.connectivity.enterForeground());
+
+    expect(await screen.findByRole('img', { name: 'After, Apr 28, 2025' })).toBeOnTheScreen();
+  });
+
   it('asks for another photo when there is only the baseline', async () => {
     await openComparison({ sessions: [{}] });
 
@@ -88,9 +106,7 @@ describe('a photo that cannot be downloaded', () => {
       isFailing(request) ? createErrorResponse(500, 'internal', 'Failed') : respondNormally(),
     );
     const [{ id: tattooId, sessions }] = account.tattoos;
-    await act(async () =>
-      navigation.navigate('BeforeAfter', { tattooId, sessionId: sessions[1].id }),
-    );
+    await openScreen(navigation, 'BeforeAfter', { tattooId, sessionId: sessions[1].id });
     return server;
   }
 

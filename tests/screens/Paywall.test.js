@@ -2,12 +2,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBilling } from '../../dev/adapters/fakeBilling';
 import { unavailableBilling } from '../../src/adapters/billing';
-import { renderApp } from '../support/renderApp';
+import { openScreen, renderApp } from '../support/renderApp';
 import { expectText, pressControl } from '../support/userActions';
 
 async function renderPaywall({ feature, ...options } = {}) {
   const app = await renderApp({ ...options, route: () => ['Tabs', { screen: 'Settings' }] });
-  await act(async () => app.navigation.navigate('Paywall', { feature }));
+  await openScreen(app.navigation, 'Paywall', { feature });
   return app;
 }
 

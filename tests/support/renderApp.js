@@ -11,6 +11,14 @@ import { seedAccount } from './seedAccount';
 /** The tab bar and lists update on timers of up to 50 ms after a navigation. */
 const NAVIGATION_TIMER_MS = 60;
 
+const waitForNavigationTimers = () =>
+  act(() => new Promise((resolve) => setTimeout(resolve, NAVIGATION_TIMER_MS)));
+
+export async function openScreen(navigation, name, params) {
+  await act(async () => navigation.navigate(name, params));
+  await waitForNavigationTimers();
+}
+
 /** Leaves the token and the cached lists on the device, as an earlier launch would have. */
 async function signInOnDevice(adapters, { email, password }) {
   const client = createClient(adapters);
@@ -40,9 +48,7 @@ export async function renderApp({ account: accountOptions = {}, adapters: overri
   const navigation = createNavigationContainerRef();
   render(<App adapters={adapters} navigationRef={navigation} />);
   await waitFor(() => expect(navigation.isReady()).toBe(true));
-  if (route) {
-    await act(async () => navigation.navigate(...route(account)));
-    await act(() => new Promise((resolve) => setTimeout(resolve, NAVIGATION_TIMER_MS)));
-  }
+  if (route) await openScreen(navigation, ...route(account));
+  else await waitForNavigationTimers();
   return { server, adapters, account, navigation };
 }
