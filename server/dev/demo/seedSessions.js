@@ -7,6 +7,7 @@ import { sendRequest } from './apiClient.js';
 import { getRelativeDate } from './relativeDate.js';
 import { renderPhotoSeries } from './renderPhotoSeries.js';
 
+const LOCAL_VISIT_TIME = '14:20';
 const POLL_INTERVAL_MS = 200;
 const ANALYSIS_TIMEOUT_MS = 180_000;
 
@@ -23,8 +24,8 @@ const ANALYSIS_TIMEOUT_MS = 180_000;
  */
 
 async function appendEntry(client, fields) {
-  // The entry is dated on the day of the visit, at the start of it in the local time zone.
-  const createdAt = new Date(`${fields.state.visitDate}T00:00:00`).toISOString();
+  const visitTimeMs = Date.parse(`${fields.state.visitDate}T${LOCAL_VISIT_TIME}`);
+  const createdAt = new Date(Math.min(visitTimeMs, Date.now())).toISOString();
   const entry = await createLedgerEntry({ ...fields, id: randomUUID(), createdAt }, computeSha256);
   const collection = fields.kind === 'correction' ? 'ledger' : 'sessions';
   await sendRequest(client, 'POST', `/tattoos/${fields.tattooId}/${collection}`, entry);
