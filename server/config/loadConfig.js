@@ -24,8 +24,8 @@ import { StartupError } from './StartupError.js';
  */
 
 const DEFAULT_PORT = 4000;
-/** Leaves cores for the API's event loop and the uploads. */
-const DEFAULT_ANALYSIS_CONCURRENCY = Math.min(4, Math.ceil(availableParallelism() / 2));
+/** An analysis decodes two photos at once, and must leave cores for requests and uploads. */
+const DEFAULT_ANALYSIS_CONCURRENCY = Math.min(4, Math.ceil(availableParallelism() / 4));
 
 function parseInteger(environment, name, { min, max, defaultValue }) {
   if (!environment[name]) return defaultValue;

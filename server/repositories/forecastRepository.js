@@ -1,4 +1,5 @@
-import { queryRow } from './database.js';
+import { orderSessions } from '../../domain/ledger.js';
+import { queryRow, queryRows } from './database.js';
 
 /** @typedef {import('./database.js').Queryable} Queryable */
 
@@ -17,6 +18,23 @@ export function findForecast(db, userId, tattooId) {
      WHERE user_id = $1 AND tattoo_id = $2`,
     [userId, tattooId],
   );
+}
+
+/**
+ * Selects only the columns of the fit, because every write and every analysis runs it.
+ * @param {Queryable} db
+ * @param {string} tattooId
+ * @returns {Promise<import('../../domain/forecast.js').ForecastSession[]>} By index.
+ */
+export async function listForecastSessions(db, tattooId) {
+  const rows = await queryRows(
+    db,
+    `SELECT created_seq AS "createdSeq", visit_date AS "visitDate", status, contrast,
+       treatment_count AS "treatmentCount", is_healing AS "isHealing"
+     FROM sessions WHERE tattoo_id = $1 AND NOT is_void`,
+    [tattooId],
+  );
+  return orderSessions(rows);
 }
 
 /**

@@ -1,6 +1,5 @@
 import { computeForecast } from '../../domain/forecast.js';
-import { saveForecast } from '../repositories/forecastRepository.js';
-import { listSessions } from '../repositories/sessionRepository.js';
+import { listForecastSessions, saveForecast } from '../repositories/forecastRepository.js';
 import { incrementRevision } from '../repositories/tattooRepository.js';
 
 /**
@@ -12,7 +11,7 @@ import { incrementRevision } from '../repositories/tattooRepository.js';
  */
 export async function recordTattooChange(transaction, tattooId) {
   const tattoo = await incrementRevision(transaction, tattooId);
-  const sessions = await listSessions(transaction, tattoo);
+  const sessions = await listForecastSessions(transaction, tattooId);
   await saveForecast(transaction, tattooId, computeForecast(sessions, tattoo.goalFadePct));
   return tattoo;
 }
