@@ -48,7 +48,8 @@ test('acceptance check 9: an offline photo survives a restart and is measured af
   await expect(page.getByTestId('baseline-overlay')).toBeVisible();
 
   await page.route(`${getApiUrl()}/**`, (route) => route.abort('internetdisconnected'));
-  await capturePhoto(page);
+  const failedPost = page.waitForEvent('requestfailed', (request) => request.method() === 'POST');
+  await Promise.all([failedPost, capturePhoto(page)]);
   await page.reload();
   await openTattoo(page, 'Peonies');
   await expect(getButton(page, /^Session 1,.*Waiting to upload$/)).toBeVisible();

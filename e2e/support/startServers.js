@@ -28,7 +28,8 @@ async function startAppServer() {
   );
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
-    url: `http://localhost:${server.address().port}`,
+    // The app calls the API on its own host name, which must be that of `getApiUrl()`.
+    url: `http://127.0.0.1:${server.address().port}`,
     async close() {
       server.close();
       await fs.rm(outputDirectory, { recursive: true });
