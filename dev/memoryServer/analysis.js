@@ -1,20 +1,8 @@
 import jpeg from 'jpeg-js';
 
 import { measurePhoto } from '../../domain/measurement/measurePhoto.js';
+import { BASELINE_FAILED_RESULT, EMPTY_MEASUREMENT } from '../../domain/sessionResults.js';
 import { listSessions } from './rows.js';
-
-const EMPTY_MEASUREMENT = {
-  failureMessage: null,
-  inkL: null,
-  skinL: null,
-  contrast: null,
-  fadePct: null,
-  alignment: null,
-};
-const BASELINE_FAILED_RESULT = {
-  status: 'failed',
-  failureMessage: 'Your first photo couldn’t be measured. Retake it or redraw its boxes.',
-};
 
 const findPhotoBytes = (rows, session) =>
   rows.photos.find(({ photoKey }) => photoKey === session.photoKey)?.bytes;

@@ -1,12 +1,9 @@
+import { BASELINE_FAILED_RESULT } from '../../domain/sessionResults.js';
 import * as analysisRepository from '../repositories/analysisRepository.js';
 import { runTransaction } from '../repositories/database.js';
 import { lockTattoo } from '../repositories/tattooRepository.js';
 import { recordTattooChange } from './tattooRevision.js';
 
-const BASELINE_FAILED_RESULT = {
-  status: 'failed',
-  failureMessage: 'Your first photo couldn’t be measured. Retake it or redraw its boxes.',
-};
 const ABANDONED_RESULT = {
   status: 'failed',
   failureMessage: 'We couldn’t measure this photo. Redraw its boxes or retake it to try again.',

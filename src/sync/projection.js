@@ -7,20 +7,13 @@ import {
   getSessionState,
   orderSessions,
 } from '../../domain/ledger';
+import { EMPTY_MEASUREMENT } from '../../domain/sessionResults';
 import { findOperation, getTattooFailure, hasUnsentEntry } from './operations';
 
 /** @typedef {import('./operations').TattooState} TattooState */
 /** @typedef {import('./operations').CachedSession} CachedSession */
 
-export const UNMEASURED_FIELDS = {
-  status: 'pending_upload',
-  failureMessage: null,
-  inkL: null,
-  skinL: null,
-  contrast: null,
-  fadePct: null,
-  alignment: null,
-};
+export const UNMEASURED_FIELDS = { ...EMPTY_MEASUREMENT, status: 'pending_upload' };
 
 function addSession(sessions, { sessionId, isBaseline, capture }, tattooId) {
   const otherSessions = sessions.filter(({ id }) => id !== sessionId);
