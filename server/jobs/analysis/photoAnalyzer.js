@@ -1,5 +1,3 @@
-import { availableParallelism } from 'node:os';
-
 import { Piscina } from 'piscina';
 
 import { decodePhoto } from './decodePhoto.js';
@@ -14,7 +12,6 @@ import { decodePhoto } from './decodePhoto.js';
  * @property {() => Promise<void>} close Finishes the running analyses and stops the threads.
  */
 
-const DEFAULT_THREAD_COUNT = Math.min(2, availableParallelism());
 /** Requests get a busy core before analyses do. Only Linux applies a nice value to one thread. */
 const NICE_INCREMENT = process.platform === 'linux' ? 5 : 0;
 const HEIC_BRAND_PATTERN = /^ftyp(hei[cxms]|hev[cxms]|m[is]f1)$/;
@@ -30,10 +27,10 @@ function createDecodeFailure(subject, bytes) {
 /**
  * Creates an analyzer that keeps the event loop free: sharp decodes on libuv's thread pool and the
  * measurement runs on worker threads.
- * @param {{threadCount?: number}} [options]
+ * @param {{threadCount: number}} options
  * @returns {PhotoAnalyzer}
  */
-export function createPhotoAnalyzer({ threadCount = DEFAULT_THREAD_COUNT } = {}) {
+export function createPhotoAnalyzer({ threadCount }) {
   // A fixed pool keeps its compiled code between jobs.
   const pool = new Piscina({
     filename: new URL('./measurementWorker.js', import.meta.url).href,
