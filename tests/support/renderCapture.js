@@ -1,6 +1,6 @@
 /** Import this before anything that imports the app, so that its mocks apply. */
 
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { decode } from 'jpeg-js';
 
@@ -112,3 +112,10 @@ export async function chooseVisitDate(date) {
 }
 
 export const getRouteName = (navigation) => navigation.getCurrentRoute().name;
+
+export const findBoxes = () => screen.findByLabelText('Ink box');
+
+export const layOutFrame = (width, height) =>
+  fireEvent(screen.getByTestId('frame-bounds'), 'layout', {
+    nativeEvent: { layout: { width, height } },
+  });
